@@ -1,0 +1,71 @@
+import { createTidePredictor, type TidePrediction } from '@neaps/tide-predictor';
+
+import type { TimeRange } from '../local-time.ts';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time.ts';
+
+/** Spacing of the times at which heights are evaluated. */
+export const TIDE_RESOLUTION_MS = 10 * MINUTE_MS;
+
+export interface TideConstituent {
+  name: string;
+  /** Metres. */
+  amplitude: number;
+  /** Greenwich phase lag in degrees. */
+  phase: number;
+}
+
+export interface TideHarmonics {
+  /** Height of mean sea level above chart datum. */
+  meanSeaLevelM: number;
+  constituents: TideConstituent[];
+}
+
+export interface TideExtreme {
+  timeMs: number;
+  type: 'high' | 'low';
+  /** Above chart datum. */
+  heightM: number;
+}
+
+function createPredictor({ constituents, meanSeaLevelM }: TideHarmonics): TidePrediction {
+  return createTidePredictor(constituents, { offset: meanSeaLevelM });
+}
+
+/** Returns heights above chart datum. Each of `timesMs` is rounded to `TIDE_RESOLUTION_MS`. */
+export function predictTideHeightsM(
+  harmonics: TideHarmonics,
+  timesMs: readonly number[],
+): number[] {
+  if (timesMs.length === 0) return [];
+
+  // One timeline shares the astronomical terms, which cost far more than a point does.
+  const stepIndexes = timesMs.map((timeMs) => Math.round(timeMs / TIDE_RESOLUTION_MS));
+  const firstStepIndex = Math.min(...stepIndexes);
+  const timeline = createPredictor(harmonics).getTimelinePrediction({
+    start: new Date(firstStepIndex * TIDE_RESOLUTION_MS),
+    end: new Date((Math.max(...stepIndexes) + 1) * TIDE_RESOLUTION_MS),
+    timeFidelity: TIDE_RESOLUTION_MS / SECOND_MS,
+  });
+
+  return stepIndexes.map((stepIndex) => {
+    const point = timeline[stepIndex - firstStepIndex];
+    if (!point) throw new RangeError(`The tide timeline has no point for stepIndex ${stepIndex}`);
+    return point.level;
+  });
+}
+
+/** Returns the high and low waters inside `range`, in time order. */
+export function predictTideExtremes(harmonics: TideHarmonics, range: TimeRange): TideExtreme[] {
+  // The predictor never filters its first and last extreme, so the search extends past `range`.
+  return createPredictor(harmonics)
+    .getExtremesPrediction({
+      start: new Date(range.startMs - DAY_MS / 2),
+      end: new Date(range.endMs + DAY_MS / 2),
+    })
+    .map(({ time, high, level }): TideExtreme => ({
+      timeMs: time.getTime(),
+      type: high ? 'high' : 'low',
+      heightM: level,
+    }))
+    .filter(({ timeMs }) => timeMs >= range.startMs && timeMs < range.endMs);
+}
