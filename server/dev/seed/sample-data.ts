@@ -1,0 +1,7 @@
+import type { Dependencies } from '../../src/dependencies.ts';
+import { seedUsers } from './users.ts';
+
+/** Runs at every start of the dev entry, so each step is idempotent. */
+export async function seedSampleData(dependencies: Dependencies): Promise<void> {
+  await seedUsers(dependencies);
+}

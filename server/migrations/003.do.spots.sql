@@ -1,0 +1,22 @@
+CREATE TABLE spots (
+  id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
+  slug VARCHAR(80) NOT NULL UNIQUE,
+  name VARCHAR(100) NOT NULL,
+  country CHAR(2) NOT NULL,
+  region VARCHAR(100) NOT NULL,
+  region_translations JSON NOT NULL,
+  time_zone VARCHAR(64) NOT NULL,
+  lat DOUBLE NOT NULL,
+  lon DOUBLE NOT NULL,
+  seaward_bearing_deg SMALLINT NOT NULL,
+  water_type ENUM('sea', 'lake') NOT NULL,
+  thermal BOOLEAN NOT NULL,
+  is_tidal BOOLEAN NOT NULL,
+  status ENUM('catalogue', 'estimating', 'learning', 'ready') NOT NULL,
+  model_mix JSON NOT NULL,
+  variant_id VARCHAR(32) NOT NULL DEFAULT 'prior',
+  created_by CHAR(36) CHARACTER SET ascii NULL,
+  added_at DATETIME(3) NULL,
+  INDEX (lat, lon),
+  FOREIGN KEY (created_by) REFERENCES users (id) ON DELETE SET NULL
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

@@ -1,0 +1,42 @@
+import type { Logger } from 'pino';
+
+import type { AiClient } from './clients/ai-client.ts';
+import type { WeatherClient } from './clients/weather-client.ts';
+import type { Config } from './config.ts';
+import { createDatabase, type Database } from './db/database.ts';
+import type { Clock } from './domain/time.ts';
+import { type BackgroundTasks, createBackgroundTasks } from './jobs/background-tasks.ts';
+import { createEventBus, type EventBus } from './realtime/event-bus.ts';
+
+/** What an entry point provides: real clients in production, stand-ins in dev/ and test/. */
+export interface ExternalDependencies {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  weather: WeatherClient;
+  ai: AiClient | null;
+}
+
+export interface Connections {
+  database: Database;
+  eventBus: EventBus;
+  backgroundTasks: BackgroundTasks;
+}
+
+/** The external dependencies plus the connections and caches of one server instance. */
+export interface Dependencies extends ExternalDependencies, Connections {}
+
+function openConnections({ config, logger }: ExternalDependencies): Connections {
+  return {
+    database: createDatabase(config.DATABASE_URL),
+    eventBus: createEventBus(config.REDIS_URL, logger),
+    backgroundTasks: createBackgroundTasks(logger),
+  };
+}
+
+export function createDependencies(
+  external: ExternalDependencies,
+  connections: Connections = openConnections(external),
+): Dependencies {
+  return { ...external, ...connections };
+}

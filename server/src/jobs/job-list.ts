@@ -1,0 +1,14 @@
+import { authJobs } from '../features/auth/jobs.ts';
+import { checkInJobs } from '../features/check-ins/jobs.ts';
+import { forecastJobs } from '../features/forecasts/jobs.ts';
+import { learningJobs } from '../features/learning/jobs.ts';
+import { summaryJobs } from '../features/summaries/jobs.ts';
+import type { Job } from './job.ts';
+
+export const jobs: Job[] = [
+  ...forecastJobs,
+  ...summaryJobs,
+  ...learningJobs,
+  ...checkInJobs,
+  ...authJobs,
+];

@@ -1,0 +1,27 @@
+import { createOpenMeteoClient } from './clients/open-meteo-client.ts';
+import { configSchema, parseConfig } from './config.ts';
+import { createDependencies } from './dependencies.ts';
+import { systemClock } from './domain/time.ts';
+import { jobs } from './jobs/job-list.ts';
+import { createLogger } from './logger.ts';
+import { createOptionalClients } from './optional-clients.ts';
+import { prepareDatabase } from './prepare-database.ts';
+import { registerShutdownHandler, runEntryPoint } from './process.ts';
+import { startServer } from './server.ts';
+
+runEntryPoint(async () => {
+  const config = parseConfig(configSchema, process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const dependencies = createDependencies({
+    config,
+    logger,
+    clock: systemClock,
+    weather: createOpenMeteoClient({ baseUrl: config.WEATHER_API_URL, clock: systemClock }),
+    ...createOptionalClients(config),
+  });
+
+  await prepareDatabase(dependencies);
+  const { port, stopServer } = await startServer(dependencies, jobs);
+  registerShutdownHandler(stopServer);
+  logger.info({ port }, 'Server listening');
+});

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { createApp } from './app.ts';
+import type { Dependencies } from './dependencies.ts';
+import type { Job } from './jobs/job.ts';
+import { startScheduler } from './jobs/scheduler.ts';
+import { attachEventServer } from './realtime/event-server.ts';
+
+const DRAIN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export interface RunningServer {
+  port: number;
+  /** Finishes the requests in progress, aborts the jobs and closes every connection. */
+  stopServer: () => Promise<void>;
+}
+
+/** Starts the API, the WebSocket and the scheduler for `jobs`. */
+export async function startServer(
+  dependencies: Dependencies,
+  jobs: Job[],
+  requestListener: RequestListener = createApp(dependencies),
+): Promise<RunningServer> {
+  const { config, backgroundTasks, eventBus, database } = dependencies;
+  const httpServer = createServer(requestListener);
+  const closeEventServer = attachEventServer(httpServer, dependencies);
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const stopScheduler = startScheduler(dependencies, jobs);
+
+  async function drainConnections(): Promise<void> {
+    // A keep-alive connection stays open after its last response unless it is closed when idle.
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+    await once(httpServer.close(), 'close');
+    clearInterval(idleTimer);
+    clearTimeout(drainTimer);
+  }
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stopServer() {
+      stopScheduler();
+      backgroundTasks.abortTasks();
+      closeEventServer();
+      await drainConnections();
+      await backgroundTasks.waitForTasks();
+      await eventBus.close();
+      await database.end();
+    },
+  };
+}
