@@ -1,0 +1,139 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { Spinner } from './spinner';
+import { Text } from './text';
+import { TextLink } from './text-link';
+
+const DARK_TONE = {
+  fill: 'tabBar',
+  border: 'tabBar',
+  iconFill: 'tabBar',
+  iconColor: 'onTabBar',
+  text: 'onTabBar',
+  link: 'accent',
+} as const;
+
+const TONES = {
+  offline: { ...DARK_TONE, icon: WifiOff },
+  slowDown: { ...DARK_TONE, icon: Hourglass },
+  info: {
+    fill: 'inset',
+    border: 'separator',
+    iconFill: 'inset',
+    iconColor: 'text',
+    text: 'text',
+    link: 'link',
+    icon: Info,
+  },
+  warning: {
+    fill: 'warningSurface',
+    border: 'warning',
+    iconFill: 'warning',
+    iconColor: 'onWarning',
+    text: 'text',
+    link: 'link',
+    icon: TriangleAlert,
+  },
+} as const;
+
+interface BannerProps {
+  tone: keyof typeof TONES;
+  title: string;
+  /** Beside the title when both fit on a line, otherwise under it. */
+  detail?: string;
+  icon?: LucideIcon;
+  /** Replaces the icon with a spinner. */
+  isBusy?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  tone,
+  title,
+  detail,
+  icon,
+  isBusy = false,
+  action,
+}: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const toneStyle = TONES[tone];
+  const isWarning = tone === 'warning';
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[toneStyle.fill], borderColor: colors[toneStyle.border] },
+      ]}
+    >
+      <View
+        style={[
+          styles.icon,
+          isWarning && styles.warningIcon,
+          { backgroundColor: colors[toneStyle.iconFill] },
+        ]}
+      >
+        {isBusy ? (
+          <Spinner color={toneStyle.iconColor} />
+        ) : (
+          <Icon icon={icon ?? toneStyle.icon} color={toneStyle.iconColor} />
+        )}
+      </View>
+      <View style={styles.body}>
+        <View
+          accessible
+          role={isWarning ? 'alert' : 'status'}
+          style={[styles.texts, !isWarning && styles.inlineTexts]}
+        >
+          <Text variant="strong" color={toneStyle.text} style={styles.text}>
+            {title}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="note" color={toneStyle.text} style={styles.text}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {action && <TextLink isSmall color={toneStyle.link} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    borderRadius: RADII.card,
+    borderWidth: SIZES.outline,
+    overflow: 'hidden',
+  },
+  icon: { width: 40, alignItems: 'center', justifyContent: 'center' },
+  warningIcon: { width: SIZES.touchTarget, marginRight: SPACING.xl },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xl,
+    paddingRight: SPACING.xl,
+  },
+  texts: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
+  inlineTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xl,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+interface SpinnerProps {
+  /** Without a label the spinner is decorative and hidden from screen readers. */
+  label?: string;
+  color?: ColorName;
+}
+
+export function Spinner({ label, color = 'text' }: SpinnerProps): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <ActivityIndicator aria-label={label} aria-hidden={label === undefined} color={colors[color]} />
+  );
+}

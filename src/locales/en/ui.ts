@@ -1,0 +1,16 @@
+export const ui = {
+  grades: { fair: 'Fair', good: 'Good', great: 'Great', epic: 'Epic' },
+  answers: { noWindow: 'No window', unsafe: 'Not safe' },
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  loading: 'Loading',
+  retry: 'Try again',
+  errorTitle: 'That didn’t load',
+  offline: 'You’re offline',
+  slowDown: 'Slow down',
+  characterCount: '{{length}} of {{limit}} characters',
+  stars: '{{stars}} of 5 stars',
+};
