@@ -14,6 +14,7 @@ import { Scene } from './scene';
 import { SkyHeader } from './sky-header';
 
 const MAX_SCENE_SCALE = 1.3;
+const CARD_OVERLAP_HEIGHT = 18;
 
 interface SceneScreenProps extends Omit<ScreenProps, 'isScrollable'> {
   scene: SceneSpec;
@@ -48,6 +49,7 @@ export function SceneScreen({ scene, banner, ...screenProps }: SceneScreenProps)
       <SkyHeader sky={scene.sky} hasEdge={sceneTop.isExceeded} {...screenProps} />
       <PageBody
         hero={hero}
+        contentTop={-CARD_OVERLAP_HEIGHT}
         onScroll={(event) => {
           sceneTop.handleScroll(event);
           sceneBottom.handleScroll(event);

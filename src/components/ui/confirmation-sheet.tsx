@@ -45,7 +45,7 @@ export function ConfirmationSheet({
         isLoading={isLoading}
       />
       <TextLink
-        label={cancelLabel ?? t('ui.cancel')}
+        label={cancelLabel ?? t('common.actions.cancel')}
         onPress={sheetProps.onClose}
         style={styles.cancelLink}
       />

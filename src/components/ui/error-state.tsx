@@ -26,7 +26,12 @@ export function ErrorState({
 
   return (
     <EmptyState title={title ?? t('ui.errorTitle')} message={message} scene={scene}>
-      <Button icon={RefreshCw} label={t('ui.retry')} onPress={onRetry} isLoading={isRetrying} />
+      <Button
+        icon={RefreshCw}
+        label={t('common.actions.retry')}
+        onPress={onRetry}
+        isLoading={isRetrying}
+      />
     </EmptyState>
   );
 }

@@ -40,7 +40,7 @@ export function HeaderBar({
   return (
     <Column style={[styles.bar, { paddingTop: Math.max(insets.top, SPACING.xl) }]}>
       {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
-      {onBack && <IconButton icon={ArrowLeft} label={t('ui.back')} onPress={onBack} />}
+      {onBack && <IconButton icon={ArrowLeft} label={t('common.actions.back')} onPress={onBack} />}
       <View style={styles.content}>
         {title !== undefined && (
           <Text role="heading" variant={onBack ? 'title' : 'display'} numberOfLines={2}>

@@ -26,6 +26,8 @@ export interface PageBodyProps {
 interface ScrollingProps {
   /** Full-width content above the column. */
   hero?: ReactNode;
+  /** Space above the scrolling column. A negative value makes it overlap `hero`. */
+  contentTop?: number;
   onScroll?: ScrollViewProps['onScroll'];
 }
 
@@ -35,6 +37,7 @@ export function PageBody({
   footer,
   scrollRef,
   hero,
+  contentTop = SPACING.xs,
   onScroll,
   children,
 }: PageBodyProps & ScrollingProps): ReactNode {
@@ -51,7 +54,7 @@ export function PageBody({
     });
   }
 
-  if (!isScrollable) return <Column style={[styles.column, styles.fill]}>{children}</Column>;
+  if (!isScrollable) return <Column style={styles.fill}>{children}</Column>;
 
   return (
     <>
@@ -79,7 +82,7 @@ export function PageBody({
             { paddingBottom: footer ? SPACING.xl : bottomClearance },
           ]}
         >
-          <Column style={hero ? styles.overlappingColumn : styles.column}>{children}</Column>
+          <Column style={[styles.content, { marginTop: contentTop }]}>{children}</Column>
         </View>
       </KeyboardAwareScrollView>
       {footer ? (
@@ -104,7 +107,5 @@ export function PageBody({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
-  column: { flexGrow: 1, paddingTop: SPACING.xs },
-  overlappingColumn: { flexGrow: 1, marginTop: -20 },
   footer: { gap: SPACING.xs, paddingTop: SPACING.md },
 });

@@ -11,23 +11,14 @@ import { ListGroup } from './list';
 
 const PULSE_PERIOD_MS = 1600;
 
-/** Pulses its children, and is one "Loading" element for screen readers. */
+/** Makes its children one "Loading" element for screen readers. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const progress = useLoopProgress(PULSE_PERIOD_MS);
-  const pulseStyle = useAnimatedStyle(() => ({
-    opacity: 0.85 + 0.15 * Math.cos(2 * Math.PI * progress.get()),
-  }));
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('ui.loading')}
-      style={[styles.skeleton, pulseStyle]}
-    >
+    <View accessible role="progressbar" aria-label={t('ui.loading')} style={styles.skeleton}>
       {children}
-    </Animated.View>
+    </View>
   );
 }
 
@@ -38,8 +29,16 @@ interface SkeletonBlockProps {
 
 export function SkeletonBlock({ width = '100%', height = 16 }: SkeletonBlockProps): ReactNode {
   const { colors } = useTheme();
+  const progress = useLoopProgress(PULSE_PERIOD_MS);
+  const pulseStyle = useAnimatedStyle(() => ({
+    opacity: 0.75 + 0.25 * Math.cos(2 * Math.PI * progress.get()),
+  }));
 
-  return <View style={[styles.block, { width, height, backgroundColor: colors.inset }]} />;
+  return (
+    <Animated.View
+      style={[styles.block, { width, height, backgroundColor: colors.inset }, pulseStyle]}
+    />
+  );
 }
 
 export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {

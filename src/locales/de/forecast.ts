@@ -1,6 +1,13 @@
 import type { forecast as englishForecast } from '../en/forecast';
 
 export const forecast: typeof englishForecast = {
+  tabs: { index: 'Prognose', report: 'Melden', chat: 'Chat', info: 'Info', occupancy: 'Boardies' },
+  notFound: {
+    title: 'Spot nicht gefunden',
+    message:
+      'Dieser Link führt zu keinem Spot in unserem Katalog. Vielleicht ist er unvollständig oder veraltet.',
+    action: 'Spots suchen',
+  },
   shoreAngles: {
     onshore: 'Auflandig',
     side_onshore: 'Schräg auflandig',

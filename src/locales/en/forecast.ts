@@ -1,4 +1,10 @@
 export const forecast = {
+  tabs: { index: 'Forecast', report: 'Report', chat: 'Chat', info: 'Info', occupancy: 'Boardies' },
+  notFound: {
+    title: 'Spot not found',
+    message: 'This link leads to no spot in our catalogue. It may be incomplete or out of date.',
+    action: 'Search spots',
+  },
   shoreAngles: {
     onshore: 'Onshore',
     side_onshore: 'Side-onshore',

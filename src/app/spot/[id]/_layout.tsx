@@ -1,0 +1,1 @@
+export { SpotLayout as default } from '@/components/spot/spot-layout';

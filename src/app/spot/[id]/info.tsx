@@ -1,0 +1,1 @@
+export { SpotTab as default } from '@/components/spot/spot-tab';

@@ -1,0 +1,16 @@
+import type { HeaderBarProps } from '@/components/ui/header-bar';
+import { useCurrentSpot } from '@/hooks/use-current-spot';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useGoBack } from '@/hooks/use-go-back';
+
+export function useSpotHeader(): HeaderBarProps {
+  const spot = useCurrentSpot();
+  const { formatSpotRegion } = useFormatters();
+  const goBack = useGoBack();
+
+  return {
+    title: spot.name,
+    subtitle: formatSpotRegion(spot),
+    onBack: goBack,
+  };
+}
