@@ -17,6 +17,21 @@ CREATE TABLE spots (
   variant_id VARCHAR(32) NOT NULL DEFAULT 'prior',
   created_by CHAR(36) CHARACTER SET ascii NULL,
   added_at DATETIME(3) NULL,
+  curated_rank INT NOT NULL DEFAULT 0,
+  -- Digest of the catalogue entry, so that a start skips the unchanged ones.
+  catalogue_hash CHAR(64) CHARACTER SET ascii NULL,
   INDEX (lat, lon),
+  INDEX (curated_rank),
+  INDEX (country, curated_rank),
+  INDEX (status, curated_rank),
   FOREIGN KEY (created_by) REFERENCES users (id) ON DELETE SET NULL
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
+
+-- Normalised names and keywords. A search reads only the index range of each word's prefix.
+CREATE TABLE spot_search_terms (
+  term VARCHAR(160) COLLATE utf8mb4_bin NOT NULL,
+  spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
+  priority SMALLINT NOT NULL,
+  PRIMARY KEY (term, spot_id),
+  FOREIGN KEY (spot_id) REFERENCES spots (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

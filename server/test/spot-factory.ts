@@ -3,16 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { requireSpot } from '../src/features/spots/queries.ts';
 import { insertRow } from './factories.ts';
 
-/** Inserts a ready, non-thermal, non-tidal sea spot that faces west. */
-export async function createSpot(dependencies, overrides = {}) {
+/** A ready, non-thermal, non-tidal sea spot that faces west. */
+function buildSpotFields() {
   const id = randomUUID();
-  await insertRow(dependencies, 'spots', {
+  return {
     id,
     slug: id,
     name: 'Test Beach',
     country: 'DE',
     region: 'Baltic Sea',
-    regionTranslations: '{}',
     timeZone: 'Europe/Berlin',
     lat: 54.4,
     lon: 11,
@@ -21,8 +20,16 @@ export async function createSpot(dependencies, overrides = {}) {
     thermal: false,
     isTidal: false,
     status: 'ready',
-    modelMix: '{}',
-    ...overrides,
-  });
-  return requireSpot(dependencies.database, id);
+  };
+}
+
+export function buildCatalogueEntry(overrides = {}) {
+  return { ...buildSpotFields(), aliases: [], regionTranslations: {}, rank: 1, ...overrides };
+}
+
+/** Inserts a spot without search terms. */
+export async function createSpot(dependencies, overrides = {}) {
+  const row = { ...buildSpotFields(), regionTranslations: '{}', modelMix: '{}', ...overrides };
+  await insertRow(dependencies, 'spots', row);
+  return requireSpot(dependencies.database, row.id);
 }
