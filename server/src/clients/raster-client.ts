@@ -48,7 +48,11 @@ async function indexTiles(
 ): Promise<{ tiles: GeoTiffTile[]; unreadableFiles: UnreadableFile[] }> {
   const tiles: GeoTiffTile[] = [];
   const unreadableFiles: UnreadableFile[] = [];
-  for (const path of await listGeoTiffPaths(directory)) {
+  const paths = await listGeoTiffPaths(directory).catch((error: unknown) => {
+    unreadableFiles.push({ path: directory, reason: String(error) });
+    return [];
+  });
+  for (const path of paths) {
     try {
       tiles.push(await readTileHeader(path));
     } catch (error) {

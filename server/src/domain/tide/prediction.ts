@@ -54,18 +54,33 @@ export function predictTideHeightsM(
   });
 }
 
-/** Returns the high and low waters inside `range`, in time order. */
+/** In a weak neap tide the predictor drops a faint low water but keeps both adjacent high waters. */
+function isSurpassedBy(extreme: TideExtreme, neighbor: TideExtreme | undefined): boolean {
+  if (neighbor?.type !== extreme.type) return false;
+  return extreme.type === 'high'
+    ? neighbor.heightM > extreme.heightM
+    : neighbor.heightM < extreme.heightM;
+}
+
+/** Returns the alternating high and low waters inside `range`, in time order. */
 export function predictTideExtremes(harmonics: TideHarmonics, range: TimeRange): TideExtreme[] {
-  // The predictor never filters its first and last extreme, so the search extends past `range`.
-  return createPredictor(harmonics)
+  // Filtering an extreme depends on its neighbours, so the search extends past `range`.
+  const extremes = createPredictor(harmonics)
     .getExtremesPrediction({
-      start: new Date(range.startMs - DAY_MS / 2),
-      end: new Date(range.endMs + DAY_MS / 2),
+      start: new Date(range.startMs - DAY_MS),
+      end: new Date(range.endMs + DAY_MS),
     })
     .map(({ time, high, level }): TideExtreme => ({
       timeMs: time.getTime(),
       type: high ? 'high' : 'low',
       heightM: level,
-    }))
+    }));
+
+  return extremes
+    .filter(
+      (extreme, index) =>
+        !isSurpassedBy(extreme, extremes[index - 1]) &&
+        !isSurpassedBy(extreme, extremes[index + 1]),
+    )
     .filter(({ timeMs }) => timeMs >= range.startMs && timeMs < range.endMs);
 }

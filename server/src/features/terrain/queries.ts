@@ -53,3 +53,15 @@ export async function replaceTerrainRecord(
     [record.factors.map((factor, sector) => [spotId, sector, factor])],
   );
 }
+
+export async function deleteOtherBundledTerrain(
+  queryable: Queryable,
+  keptSpotIds: readonly string[],
+): Promise<void> {
+  const exclusion = keptSpotIds.length > 0 ? 'AND spot_id NOT IN (?)' : '';
+  await executeStatement(
+    queryable,
+    `DELETE FROM spot_terrain WHERE origin = 'bundled' ${exclusion}`,
+    [keptSpotIds],
+  );
+}
