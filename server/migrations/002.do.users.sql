@@ -19,3 +19,35 @@ CREATE TABLE sessions (
   INDEX (expires_at),
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
+
+CREATE TABLE platform_identities (
+  provider ENUM('apple', 'google') NOT NULL,
+  subject VARCHAR(255) COLLATE utf8mb4_bin NOT NULL,
+  user_id CHAR(36) CHARACTER SET ascii NOT NULL,
+  PRIMARY KEY (provider, subject),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
+
+CREATE TABLE sign_in_codes (
+  email_hash CHAR(64) CHARACTER SET ascii NOT NULL PRIMARY KEY,
+  code_hash CHAR(64) CHARACTER SET ascii NOT NULL,
+  attempt_count INT NOT NULL DEFAULT 0,
+  expires_at DATETIME(3) NOT NULL,
+  INDEX (expires_at)
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
+
+CREATE TABLE sign_in_nonces (
+  nonce CHAR(64) CHARACTER SET ascii NOT NULL PRIMARY KEY,
+  expires_at DATETIME(3) NOT NULL,
+  INDEX (expires_at)
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
+
+CREATE TABLE rate_limits (
+  -- Keyed hash of an e-mail address or of a client's IP address.
+  key_hash CHAR(64) CHARACTER SET ascii NOT NULL,
+  name VARCHAR(40) CHARACTER SET ascii NOT NULL,
+  request_count INT NOT NULL,
+  expires_at DATETIME(3) NOT NULL,
+  PRIMARY KEY (key_hash, name),
+  INDEX (expires_at)
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { errors, jwtVerify, SignJWT } from 'jose';
 
-import { executeStatement, selectRow } from '../../db/database.ts';
+import { executeStatement, type Queryable, selectRow } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../domain/time.ts';
 import { USER_COLUMNS } from '../users/queries.ts';
@@ -34,6 +34,10 @@ export async function createSession(
     .setJti(sessionId)
     .setExpirationTime(expiresAt)
     .sign(Buffer.from(config.SESSION_SECRET));
+}
+
+export async function deleteSession(queryable: Queryable, sessionId: string): Promise<void> {
+  await executeStatement(queryable, 'DELETE FROM sessions WHERE id = ?', [sessionId]);
 }
 
 /** Returns `undefined` for a token that is invalid, expired or whose session was deleted. */

@@ -21,3 +21,27 @@ export const userProfileSchema = z
   })
   .meta({ id: 'UserProfile' });
 export type UserProfile = z.infer<typeof userProfileSchema>;
+
+export const profileSettingsSchema = userProfileSchema
+  .pick({ sport: true, windUnit: true, tempUnit: true, theme: true, language: true })
+  .partial()
+  .meta({ id: 'ProfileSettings' });
+export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
+
+const displayNameSchema = z
+  .string()
+  .normalize()
+  .trim()
+  .overwrite((name) => name.replaceAll(/\p{Space_Separator}+/gu, ' '))
+  .max(40, { abort: true })
+  .refine((name) => /[\p{Letter}\p{Number}]/u.test(name), 'Must contain a letter or digit')
+  .refine((name) => !/\S@\S+\.\p{Letter}{2}/u.test(name), 'Must not contain an e-mail address')
+  .refine(
+    (name) => !/[\p{Control}\p{Bidi_Control}\p{Line_Separator}\p{Paragraph_Separator}]/u.test(name),
+    'Must not contain control characters',
+  );
+
+export const profileChangesSchema = z
+  .strictObject({ ...profileSettingsSchema.shape, displayName: displayNameSchema.optional() })
+  .meta({ id: 'ProfileChanges' });
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
