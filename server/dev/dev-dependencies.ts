@@ -6,6 +6,8 @@ import type { ExternalDependencies } from '../src/dependencies.ts';
 import type { Clock } from '../src/domain/time.ts';
 import { createLogger } from '../src/logger.ts';
 import { createOptionalClients } from '../src/optional-clients.ts';
+import { createDevMailClient } from './auth/dev-mail-client.ts';
+import { testIdTokenClient } from './auth/test-id-token-client.ts';
 import { DEV_DATABASE_URL } from './databases.ts';
 import { createSampleWeatherClient } from './weather/sample-weather-client.ts';
 
@@ -34,6 +36,8 @@ export function createDevDependencies(
     weather: config.WEATHER_API_URL
       ? createOpenMeteoClient({ baseUrl: config.WEATHER_API_URL, clock })
       : createSampleWeatherClient({ clock }),
+    mail: createDevMailClient(console.log),
+    idTokens: testIdTokenClient,
     ...createOptionalClients(config),
   };
 }

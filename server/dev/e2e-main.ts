@@ -8,6 +8,7 @@
  *   PUT  /dev/clock                 {time}
  *   POST /dev/jobs/{name}           runs one job to its end
  *   POST /dev/sessions              {login: 'rider' | 'pro' | 'moderator'} -> {token, user}
+ *   GET  /dev/sign-in-codes/{email} -> {code}, the last one mailed
  *   GET  /dev/spots/{slug}          -> Spot
  *   PUT  /dev/spots/{slug}/weather  dailyWindSchema -> Spot, after its refresh
  */
@@ -15,9 +16,12 @@ import express, { type Express } from 'express';
 
 import { createApp } from '../src/app.ts';
 import { createDependencies, type Dependencies } from '../src/dependencies.ts';
+import { refreshDueSpots } from '../src/features/forecasts/refresh.ts';
 import { prepareDatabase } from '../src/prepare-database.ts';
 import { registerShutdownHandler, runEntryPoint } from '../src/process.ts';
 import { startServer } from '../src/server.ts';
+import { createDevMailClient } from './auth/dev-mail-client.ts';
+import { createSignInCodeRouter } from './auth/sign-in-code-routes.ts';
 import { createControllableClock } from './controllable-clock.ts';
 import { createDatabaseSnapshot, restoreDatabaseSnapshot } from './database-snapshot.ts';
 import { createTemporaryDatabase, dropDatabase } from './databases.ts';
@@ -34,13 +38,15 @@ runEntryPoint(async () => {
   const clock = createControllableClock(START_TIME, Date.now);
   const fixedWeathers: FixedWeather[] = [];
   const environment = { HOST: '127.0.0.1', PORT: '0', ...process.env, DATABASE_URL: databaseUrl };
-  const external = createDevDependencies(environment, clock);
+  const mail = createDevMailClient(() => undefined);
+  const external = { ...createDevDependencies(environment, clock), mail };
   const weather = overrideWeather(external.weather, fixedWeathers);
   const dependencies = createDependencies({ ...external, weather });
   const { database, eventBus, backgroundTasks } = dependencies;
 
   await prepareDatabase(dependencies);
   await seedSampleData(dependencies);
+  await refreshDueSpots(dependencies);
   const snapshot = await createDatabaseSnapshot(database);
 
   /** A new app has empty caches and rate limits, and shares the connections. */
@@ -49,6 +55,7 @@ runEntryPoint(async () => {
     const appDependencies: Dependencies = createDependencies({ ...external, weather }, connections);
     return express()
       .use('/dev', createControlRouter(appDependencies, clock, fixedWeathers))
+      .use('/dev', createSignInCodeRouter(mail))
       .use(createApp(appDependencies));
   }
 

@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs';
+
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import { resolveInvocationPath } from './invocation-path.ts';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const listSchema = z
@@ -18,11 +22,17 @@ export const configSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().optional(),
+  APPLE_CLIENT_IDS: listSchema,
+  GOOGLE_CLIENT_IDS: listSchema,
   AI_API_URL: httpUrlSchema.optional(),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
   AI_REASONING_EFFORT: z.string().optional(),
-  TERRAIN_DATA_DIRECTORY: z.string().optional(),
+  TERRAIN_DATA_DIRECTORY: z
+    .string()
+    .transform(resolveInvocationPath)
+    .refine(existsSync, 'Directory does not exist')
+    .optional(),
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   CORS_ORIGINS: listSchema,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -35,6 +45,8 @@ export const commonConfigSchema = configSchema.omit({
   WEATHER_API_URL: true,
   SMTP_URL: true,
   MAIL_FROM: true,
+  APPLE_CLIENT_IDS: true,
+  GOOGLE_CLIENT_IDS: true,
 });
 export type Config = z.infer<typeof commonConfigSchema>;
 

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 
 import type { AiClient } from './clients/ai-client.ts';
+import type { IdTokenClient } from './clients/id-token-client.ts';
+import type { MailClient } from './clients/mail-client.ts';
 import type { WeatherClient } from './clients/weather-client.ts';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
@@ -14,6 +16,8 @@ export interface ExternalDependencies {
   clock: Clock;
   logger: Logger;
   weather: WeatherClient;
+  mail: MailClient;
+  idTokens: IdTokenClient;
   ai: AiClient | null;
 }
 
@@ -29,7 +33,7 @@ export interface Dependencies extends ExternalDependencies, Connections {}
 function openConnections({ config, logger }: ExternalDependencies): Connections {
   return {
     database: createDatabase(config.DATABASE_URL),
-    eventBus: createEventBus(config.REDIS_URL, logger),
+    eventBus: createEventBus(config, logger),
     backgroundTasks: createBackgroundTasks(logger),
   };
 }

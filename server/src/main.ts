@@ -1,3 +1,5 @@
+import { createIdTokenClient } from './clients/id-token-client.ts';
+import { createSmtpClient } from './clients/mail-client.ts';
 import { createOpenMeteoClient } from './clients/open-meteo-client.ts';
 import { configSchema, parseConfig } from './config.ts';
 import { createDependencies } from './dependencies.ts';
@@ -17,6 +19,11 @@ runEntryPoint(async () => {
     logger,
     clock: systemClock,
     weather: createOpenMeteoClient({ baseUrl: config.WEATHER_API_URL, clock: systemClock }),
+    mail: createSmtpClient({ url: config.SMTP_URL, from: config.MAIL_FROM }),
+    idTokens: createIdTokenClient({
+      clock: systemClock,
+      clientIds: { apple: config.APPLE_CLIENT_IDS, google: config.GOOGLE_CLIENT_IDS },
+    }),
     ...createOptionalClients(config),
   });
 

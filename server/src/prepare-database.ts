@@ -1,10 +1,19 @@
+import type { Config } from './config.ts';
+import type { Database } from './db/database.ts';
 import { isConnectionError } from './db/errors.ts';
 import { migrateDatabase } from './db/migrate.ts';
-import type { Dependencies } from './dependencies.ts';
+import { loadCatalogue } from './features/spots/catalogue.ts';
+import { loadBundledTerrain } from './features/terrain/bundled-terrain.ts';
 
 /** Applies the migrations and loads the files in data/. Safe to run at every start. */
-export async function prepareDatabase(dependencies: Dependencies): Promise<void> {
-  const databaseUrl = dependencies.config.DATABASE_URL;
+export async function prepareDatabase({
+  config,
+  database,
+}: {
+  config: Pick<Config, 'DATABASE_URL'>;
+  database: Database;
+}): Promise<void> {
+  const databaseUrl = config.DATABASE_URL;
   try {
     await migrateDatabase(databaseUrl);
   } catch (error) {
@@ -13,4 +22,6 @@ export async function prepareDatabase(dependencies: Dependencies): Promise<void>
       cause: error,
     });
   }
+  await loadCatalogue(database);
+  await loadBundledTerrain(database);
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { selectRow } from '../../src/db/database.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
+import { refreshSpots } from '../../src/features/forecasts/refresh.ts';
 import { SPOT_COLUMNS } from '../../src/features/spots/queries.ts';
 import type { Spot } from '../../src/features/spots/schemas.ts';
 import { selectUserById } from '../../src/features/users/queries.ts';
@@ -54,6 +55,7 @@ export function createControlRouter(
     .put('/spots/:slug/weather', async (request, response) => {
       const spot = await requireSpotBySlug(dependencies, request.params.slug);
       fixedWeathers.push({ spot, dailyWind: dailyWindSchema.parse(request.body) });
+      await refreshSpots(dependencies, [spot]);
       response.json(spot);
     });
 }
