@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { useFollowMutation } from '@/hooks/use-follow-mutation';
+import { useIsFollowing } from '@/hooks/use-follows';
+import { useToast } from '@/hooks/use-toast';
+import type { ApiSchemas } from '@/services/api/api-client';
+import { hasErrorCode } from '@/services/api/api-error';
+import { getErrorText } from '@/services/error-text';
+import { playSelectionHaptic } from '@/services/haptics';
+
+export function FollowButton({ spot }: { spot: ApiSchemas['Spot'] }): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isFollowingOnServer = useIsFollowing(spot.id);
+  const mutation = useFollowMutation();
+  const isFollowing = mutation.isPending ? mutation.variables.isFollowing : isFollowingOnServer;
+
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, 'follow_limit_reached')) {
+      router.push({ pathname: '/paywall', params: { spotId: spot.id } });
+    } else {
+      showToast({ tone: 'error', message: getErrorText(error, t) });
+    }
+  }
+
+  function handlePress(): void {
+    if (mutation.isPending) return;
+    playSelectionHaptic();
+    mutation.mutate({ spotId: spot.id, isFollowing: !isFollowing }, { onError: handleError });
+  }
+
+  return (
+    <IconButton
+      icon={Heart}
+      label={t(isFollowing ? 'home.unfollow' : 'home.follow', { name: spot.name })}
+      variant={isFollowing ? 'primary' : 'secondary'}
+      isFilled={isFollowing}
+      onPress={handlePress}
+    />
+  );
+}

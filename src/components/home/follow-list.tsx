@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useForecastPrefetch } from '@/hooks/use-spot-forecast';
+import type { ApiSchemas } from '@/services/api/api-client';
+
+import { FollowCard } from './follow-card';
+import { LockedFollows } from './locked-follows';
+
+/** Bounds the background requests and the storage of a Pro user with many follows. */
+const MAX_PREFETCH_COUNT = 10;
+
+export function FollowList({ followList }: { followList: ApiSchemas['FollowList'] }): ReactNode {
+  const isOnline = useIsOnline();
+  const activeFollows = followList.follows.filter(({ isLocked }) => !isLocked);
+  const spotIds = activeFollows.map(({ spotId }) => spotId);
+  useForecastPrefetch(spotIds.slice(0, MAX_PREFETCH_COUNT));
+
+  return (
+    <>
+      {activeFollows.map((follow) => (
+        <FollowCard
+          key={follow.spotId}
+          follow={follow}
+          checkInCount={isOnline ? follow.checkInCount : null}
+        />
+      ))}
+      <LockedFollows follows={followList.follows.filter(({ isLocked }) => isLocked)} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle } from '@/components/ui/icon-circle';
+import { ListGroup } from '@/components/ui/list';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
+import type { ApiSchemas } from '@/services/api/api-client';
+
+import { SpotFollowRow } from './spot-follow-row';
+
+export function LockedFollows({ follows }: { follows: ApiSchemas['Follow'][] }): ReactNode {
+  const { t } = useTranslation();
+  if (follows.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('home.locked.title')}>
+        <TextLink
+          label={t('home.locked.action')}
+          onPress={() => {
+            router.push('/paywall');
+          }}
+        />
+      </SectionHeader>
+      <Text color="textSecondary">{t('home.locked.message')}</Text>
+      <ListGroup>
+        {follows.map(({ spot }) => (
+          <SpotFollowRow
+            key={spot.id}
+            spot={spot}
+            leading={<IconCircle icon={Lock} fill="inset" />}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SceneScreen } from '@/components/scene/scene-screen';
+import { Card } from '@/components/ui/card';
+import { QueryBanner } from '@/components/ui/query-banner';
+import { QueryErrorState } from '@/components/ui/query-error-state';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { getHomeOutlook } from '@/domain/home-outlook';
+import { CALM_SCENE, deriveScene, ERROR_SCENE, NIGHT_SCENE, type SceneSpec } from '@/domain/scene';
+import { useFollows } from '@/hooks/use-follows';
+import { useNowMs } from '@/hooks/use-now-ms';
+
+import { FollowList } from './follow-list';
+import { type Outlook, OutlookCard } from './outlook-card';
+import { PopularSpots } from './popular-spots';
+
+function getOutlookScene(outlook: Outlook): SceneSpec {
+  if (outlook.kind === 'window') {
+    return deriveScene({ waterType: outlook.follow.spot.waterType, window: outlook.window });
+  }
+  return outlook.kind === 'expired' ? NIGHT_SCENE : CALM_SCENE;
+}
+
+export function MySpotsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const query = useFollows();
+
+  if (!query.data) {
+    return (
+      <SceneScreen title={t('home.title')} scene={query.isError ? ERROR_SCENE : CALM_SCENE}>
+        {query.isError ? <QueryErrorState query={query} scene={null} /> : <MySpotsSkeleton />}
+      </SceneScreen>
+    );
+  }
+
+  const outlook = getHomeOutlook(query.data, nowMs);
+  return (
+    <SceneScreen
+      title={t('home.title')}
+      scene={getOutlookScene(outlook)}
+      banner={<QueryBanner query={query} />}
+      onRefresh={() => query.refetch()}
+    >
+      <OutlookCard outlook={outlook} query={query} />
+      {outlook.kind === 'empty' ? <PopularSpots /> : <FollowList followList={query.data} />}
+    </SceneScreen>
+  );
+}
+
+function MySpotsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonBlock width="35%" height={20} />
+        <SkeletonBlock width="70%" height={34} />
+        <SkeletonBlock width="85%" />
+      </Card>
+      {[0, 1, 2].map((index) => (
+        <Card key={index}>
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock height={44} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FollowButton } from '@/components/follows/follow-button';
+import { ListRow } from '@/components/ui/list';
+import { useFormatters } from '@/hooks/use-formatters';
+import type { ApiSchemas } from '@/services/api/api-client';
+
+interface SpotFollowRowProps {
+  spot: ApiSchemas['Spot'];
+  leading?: ReactNode;
+}
+
+export function SpotFollowRow({ spot, leading }: SpotFollowRowProps): ReactNode {
+  const { formatSpotRegion } = useFormatters();
+
+  return (
+    <ListRow
+      title={spot.name}
+      titleVariant="subheading"
+      subtitle={formatSpotRegion(spot)}
+      leading={leading}
+      action={<FollowButton spot={spot} />}
+      onPress={() => {
+        router.push({ pathname: '/spot/[id]', params: { id: spot.id } });
+      }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { home as english } from '../en/home';
+
+export const home: typeof english = {
+  title: 'Meine Spots',
+  follow: '{{name}} folgen',
+  unfollow: '{{name}} nicht mehr folgen',
+  search: 'Suchen',
+  recommend: 'Empfehlen',
+  empty: {
+    title: 'Folge deinem ersten Spot',
+    message:
+      'Wähle deine Reviere. Wir zeigen dir, wo es am besten läuft und wann du da sein solltest.',
+    popular: 'Beliebte Spots',
+  },
+  best: {
+    today: 'Heute am besten',
+    onDay: 'Am besten: {{day}}',
+    warnings: 'Achtung: {{warnings}}',
+  },
+  noWindow: {
+    tag: 'Nächste 7 Tage',
+    title: 'Keine Session in Sicht',
+    message: 'An keinem deiner Spots steht ein sicheres Fenster an. Vielleicht weht es woanders.',
+    action: 'Wind in der Nähe finden',
+  },
+  pending: {
+    title: 'Wir schätzen den Wind',
+    message: 'Die erste Vorhersage ist unterwegs. Sie erscheint hier von selbst.',
+    card: 'Die erste Vorhersage ist unterwegs.',
+  },
+  expired: {
+    title: 'Deine Vorhersagen sind abgelaufen',
+    message:
+      'Sie sind über 48 Stunden alt, zu alt zum Planen. Aktualisiere sie, um die Bewertungen zu sehen.',
+    card: 'Vorhersage abgelaufen',
+  },
+  locked: {
+    title: 'Gesperrt',
+    action: 'Pro holen',
+    message:
+      'Kostenlos siehst du drei Spots. Entferne einen oder hol dir Pro, um die übrigen freizuschalten.',
+  },
+  checkInCount: '{{count}} auf dem Wasser',
+};
