@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { type CoreState, createCoreState } from './core';
 import { createFollowStub, type FollowState } from './follow-stub';
 import { createForecastStub, type ForecastState } from './forecast-stub';
+import { createSearchHandlers } from './search-stub';
 import { createStubApp } from './stub-app';
 
 export type StubState = CoreState & ForecastState & FollowState;
@@ -23,6 +24,7 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
   const app = createStubApp(core.switches, {
     ...forecasts.handlers,
     ...follows.handlers,
+    ...createSearchHandlers(core),
   });
   const httpServer = app.listen(port, host);
   await once(httpServer, 'listening');

@@ -4,17 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useFollowMutation } from '@/hooks/use-follow-mutation';
 import { useIsFollowing } from '@/hooks/use-follows';
-import { useToast } from '@/hooks/use-toast';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { hasErrorCode } from '@/services/api/api-error';
-import { getErrorText } from '@/services/error-text';
 import { playSelectionHaptic } from '@/services/haptics';
 
 export function FollowButton({ spot }: { spot: ApiSchemas['Spot'] }): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const isFollowingOnServer = useIsFollowing(spot.id);
   const mutation = useFollowMutation();
   const isFollowing = mutation.isPending ? mutation.variables.isFollowing : isFollowingOnServer;
@@ -23,7 +22,7 @@ export function FollowButton({ spot }: { spot: ApiSchemas['Spot'] }): ReactNode 
     if (hasErrorCode(error, 'follow_limit_reached')) {
       router.push({ pathname: '/paywall', params: { spotId: spot.id } });
     } else {
-      showToast({ tone: 'error', message: getErrorText(error, t) });
+      showErrorToast(error);
     }
   }
 
