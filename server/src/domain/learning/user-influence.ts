@@ -1,0 +1,76 @@
+import { clamp, countBy, groupBy, medianBy, uniqBy } from 'es-toolkit';
+
+import { isStationObservation, type Observation } from './observations.ts';
+import { type BlendedSample, blendSamples, type Sample, type SpotContext } from './samples.ts';
+import { getSolarHour } from './solar.ts';
+
+const TIME_BIN_HOURS = 6;
+const MIN_CONSENSUS_OBSERVER_COUNT = 3;
+/** The tolerance is the systematic part plus the random part over the root of the report count. */
+const SYSTEMATIC_TOLERANCE_KT = 5;
+const RANDOM_TOLERANCE_KT = 10;
+/** Bounds of one user's total weight, in reports. */
+const MIN_USER_WEIGHT_LIMIT = 10;
+const MAX_USER_WEIGHT_LIMIT = 20;
+const MAX_ADJUSTMENT_PER_USER_KT = 6;
+const MAX_ADJUSTMENT_KT = 25;
+
+function getObserverId(observation: Observation): string {
+  return isStationObservation(observation) ? 'station' : `user:${observation.userId ?? ''}`;
+}
+
+function getResidualKt({ windKt, terrainFactor, baselineKt }: BlendedSample): number {
+  return windKt - terrainFactor * baselineKt;
+}
+
+/** Subtracts the consensus, the median of the observers' median residuals, from each residual. */
+function computeDeviations(
+  samples: BlendedSample[],
+): { observerId: string; deviationKt: number }[] {
+  const observerGroups = Object.values(groupBy(samples, getObserverId));
+  if (observerGroups.length < MIN_CONSENSUS_OBSERVER_COUNT) return [];
+  const consensusKt = medianBy(observerGroups, (group) => medianBy(group, getResidualKt));
+  return samples.map((sample) => ({
+    observerId: getObserverId(sample),
+    deviationKt: getResidualKt(sample) - consensusKt,
+  }));
+}
+
+/**
+ * Removes users who contradict the other observers at the same time of day. Disagreement with the
+ * models alone removes nobody, because a real thermal has large residuals too.
+ */
+export function excludeOutlierUsers(samples: Sample[], context: SpotContext): Sample[] {
+  const timeBins = groupBy(blendSamples(samples, {}, context), ({ hour }) =>
+    Math.floor(getSolarHour(hour.timeMs, context.site.lon) / TIME_BIN_HOURS),
+  );
+  const deviations = Object.values(timeBins).flatMap(computeDeviations);
+  const outlierIds = Object.entries(groupBy(deviations, ({ observerId }) => observerId))
+    .filter(([, group]) => {
+      const toleranceKt = SYSTEMATIC_TOLERANCE_KT + RANDOM_TOLERANCE_KT / Math.sqrt(group.length);
+      return Math.abs(medianBy(group, ({ deviationKt }) => deviationKt)) > toleranceKt;
+    })
+    .map(([observerId]) => observerId);
+  return samples.filter(
+    (sample) => isStationObservation(sample) || !outlierIds.includes(getObserverId(sample)),
+  );
+}
+
+/** Limits each user's total weight to the sample count of all other observers, within bounds. */
+export function limitUserWeights(samples: Sample[]): Sample[] {
+  const countByObserver = countBy(samples, getObserverId);
+  return samples.map((sample) => {
+    if (isStationObservation(sample)) return sample;
+    const reportCount = countByObserver[getObserverId(sample)] ?? 1;
+    const otherCount = samples.length - reportCount;
+    const weightLimit = clamp(otherCount, MIN_USER_WEIGHT_LIMIT, MAX_USER_WEIGHT_LIMIT);
+    return { ...sample, weight: Math.min(1, weightLimit / reportCount) };
+  });
+}
+
+/** A large correction needs a station or several independent users. */
+export function computeMaxAdjustmentKt(samples: Sample[]): number {
+  if (samples.some(isStationObservation)) return MAX_ADJUSTMENT_KT;
+  const userCount = uniqBy(samples, getObserverId).length;
+  return Math.min(MAX_ADJUSTMENT_KT, userCount * MAX_ADJUSTMENT_PER_USER_KT);
+}

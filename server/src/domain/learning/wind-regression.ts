@@ -1,0 +1,77 @@
+import { range } from 'es-toolkit';
+
+import {
+  FEATURE_PENALTIES,
+  type FeatureRanges,
+  type Features,
+  standardizeFeatures,
+} from './features.ts';
+import { fitHuberRegression, type HuberFit } from './huber-regression.ts';
+import type { BlendedSample } from './samples.ts';
+import { computeDotProduct } from './statistics.ts';
+
+const INTERCEPT_PENALTY = 2;
+const KERNEL_PENALTY = 5;
+/** In units of the standardised features. */
+const KERNEL_LENGTH_SCALE = 2;
+/** Regression to the mean hides rare windy hours, so the loss is cost-sensitive. */
+const WINDY_THRESHOLD_KT = 12;
+const WINDY_SAMPLE_COST = 1.4;
+
+export interface WindRegression extends HuberFit {
+  /** Centres of Gaussian radial basis functions. Empty for a linear regression. */
+  kernelCenters: number[][];
+}
+
+function computeGaussianKernel(point: number[], center: number[]): number {
+  const squaredDistance = point.reduce(
+    (total, value, index) => total + (value - (center[index] ?? 0)) ** 2,
+    0,
+  );
+  return Math.exp(-squaredDistance / (2 * KERNEL_LENGTH_SCALE ** 2));
+}
+
+function buildPredictors(features: Features, ranges: FeatureRanges, centers: number[][]): number[] {
+  const point = standardizeFeatures(features, ranges);
+  return [1, ...point, ...centers.map((center) => computeGaussianKernel(point, center))];
+}
+
+function selectEvenlySpaced<Item>(items: Item[], count: number): Item[] {
+  const indices = new Set(range(count).map((index) => Math.floor((index * items.length) / count)));
+  return items.filter((_, index) => indices.has(index));
+}
+
+/** Fits `terrainFactor × (baselineKt + adjustment)` to the observed wind. */
+export function fitWindRegression(
+  samples: BlendedSample[],
+  ranges: FeatureRanges,
+  kernelCenterCount: number,
+): WindRegression {
+  const kernelCenters = selectEvenlySpaced(samples, kernelCenterCount).map(({ features }) =>
+    standardizeFeatures(features, ranges),
+  );
+  const rows = samples.map(({ features, terrainFactor, baselineKt, windKt, weight, source }) => ({
+    predictors: buildPredictors(features, ranges, kernelCenters).map(
+      (value) => terrainFactor * value,
+    ),
+    offset: terrainFactor * baselineKt,
+    target: windKt,
+    weight: windKt >= WINDY_THRESHOLD_KT ? WINDY_SAMPLE_COST * weight : weight,
+    hasSelectionBias: source === 'voluntary',
+  }));
+  const penalties = [
+    INTERCEPT_PENALTY,
+    ...FEATURE_PENALTIES,
+    ...kernelCenters.map(() => KERNEL_PENALTY),
+  ];
+  return { ...fitHuberRegression(rows, penalties), kernelCenters };
+}
+
+/** Returns the wind to add to the blend and the thermal prior, before terrain. */
+export function predictWindAdjustmentKt(
+  features: Features,
+  ranges: FeatureRanges,
+  { coefficients, kernelCenters }: WindRegression,
+): number {
+  return computeDotProduct(buildPredictors(features, ranges, kernelCenters), coefficients);
+}
