@@ -1,4 +1,4 @@
-import { mean, sumBy } from 'es-toolkit';
+import { mean, sumBy, uniq } from 'es-toolkit';
 
 import { convertToDegrees, convertToRadians, normalizeDegrees } from '../angles.ts';
 import type { ModelHour, ModelMix, ModelValues } from './model-hour.ts';
@@ -23,7 +23,7 @@ function computeWeightedMean(samples: WeightedValue[]): number | null {
   return sumBy(samples, ({ weight, value }) => weight * value) / totalWeight;
 }
 
-function computeMeanDirectionDeg(samples: WeightedValue[]): number | null {
+export function computeMeanDirectionDeg(samples: WeightedValue[]): number | null {
   if (samples.length === 0) return null;
   const east = sumBy(samples, ({ weight, value }) => weight * Math.sin(convertToRadians(value)));
   const north = sumBy(samples, ({ weight, value }) => weight * Math.cos(convertToRadians(value)));
@@ -34,10 +34,13 @@ function isThunderstormCode(weatherCode: number): boolean {
   return weatherCode >= 95 && weatherCode <= 99;
 }
 
-/** A model that `modelMix` does not list receives the mean weight of the listed ones. */
+/**
+ * A model that `modelMix` does not list receives the mean weight of the listed ones. The result is
+ * positive, so that a model with a weight of 0 still fills the hours that no other model covers.
+ */
 export function getModelWeight(modelMix: ModelMix, modelId: string): number {
   const weight = modelMix[modelId];
-  if (weight !== undefined) return weight;
+  if (weight !== undefined) return Math.max(weight, Number.EPSILON);
   const weights = Object.values(modelMix);
   return weights.length === 0 ? 1 : mean(weights);
 }
@@ -72,4 +75,13 @@ export function blendModelHour(hour: ModelHour, modelMix: ModelMix): BlendedHour
     precipitationMm: computeWeightedMean(getSamples('precipitationMm')),
     hasThunderstorm: getSamples('weatherCode').some(({ value }) => isThunderstormCode(value)),
   };
+}
+
+/** Returns the weights of the models that occur in `hours`, scaled to a sum of 1. */
+export function normalizeModelMix(modelMix: ModelMix, hours: readonly ModelHour[]): ModelMix {
+  const modelIds = uniq(hours.flatMap(({ valuesByModel }) => Object.keys(valuesByModel)));
+  const totalWeight = sumBy(modelIds, (modelId) => getModelWeight(modelMix, modelId));
+  return Object.fromEntries(
+    modelIds.map((modelId) => [modelId, getModelWeight(modelMix, modelId) / totalWeight]),
+  );
 }

@@ -10,11 +10,15 @@ export interface HourRun<Hour> extends TimeRange {
   hours: Hour[];
 }
 
+export function isHourInRange({ timeMs }: Timed, { startMs, endMs }: TimeRange): boolean {
+  return timeMs >= startMs && timeMs < endMs;
+}
+
 export function filterHoursByRange<Hour extends Timed>(
   hours: readonly Hour[],
-  { startMs, endMs }: TimeRange,
+  range: TimeRange,
 ): Hour[] {
-  return hours.filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs);
+  return hours.filter((hour) => isHourInRange(hour, range));
 }
 
 /** Splits ascending `hours` at every gap. */

@@ -1,0 +1,78 @@
+import { clamp, meanBy } from 'es-toolkit';
+
+import type { Grade, Sport } from '../enums.ts';
+import type { ForecastHour } from './forecast-hour.ts';
+import type { ForecastSite } from './forecast-site.ts';
+import { classifyShoreAngle, computeShoreAngleDeg } from './shore.ts';
+import { SPORT_PROFILES, type SportProfile } from './sport-profiles.ts';
+
+export interface ScoringContext {
+  sport: Sport;
+  site: ForecastSite;
+}
+
+export interface WindowScore {
+  score: number;
+  grade: Grade;
+  isSafe: boolean;
+  isSteady: boolean;
+}
+
+const MAX_UNSAFE_SCORE = 39;
+const MAX_STEADY_GUST_FACTOR = 1.45;
+
+type Point = [x: number, y: number];
+
+/** Linear between the two points and constant outside them. */
+function interpolateLinearly(x: number, [startX, startY]: Point, [endX, endY]: Point): number {
+  return startY + (endY - startY) * clamp((x - startX) / (endX - startX), 0, 1);
+}
+
+function computeStrength(windKt: number, profile: SportProfile): number {
+  return windKt <= profile.plateauEndKt
+    ? interpolateLinearly(windKt, [profile.thresholdKt, 0.4], [profile.plateauStartKt, 1])
+    : interpolateLinearly(windKt, [profile.plateauEndKt, 1], [profile.unsafeWindKt, 0.4]);
+}
+
+function computeSteadiness(gustFactor: number): number {
+  return interpolateLinearly(gustFactor, [1.2, 1], [1.6, 0.65]);
+}
+
+/** A lake has no shore break and a shore on every side, so every direction suits it. */
+function computeDirectionSuitability(dirDeg: number | null, site: ForecastSite): number {
+  if (dirDeg === null || site.waterType === 'lake') return 1;
+  const angleDeg = computeShoreAngleDeg(dirDeg, site);
+  return angleDeg <= 100
+    ? interpolateLinearly(angleDeg, [0, 0.9], [45, 1])
+    : interpolateLinearly(angleDeg, [100, 1], [135, 0.7]);
+}
+
+function isHourUnsafe(hour: ForecastHour, { sport, site }: ScoringContext): boolean {
+  const { unsafeWindKt, unsafeGustKt } = SPORT_PROFILES[sport];
+  return (
+    hour.hasThunderstorm ||
+    hour.windKt >= unsafeWindKt ||
+    hour.gustKt >= unsafeGustKt ||
+    (site.waterType === 'sea' && classifyShoreAngle(hour.dirDeg, site) === 'offshore')
+  );
+}
+
+export function convertScoreToGrade(score: number): Grade {
+  if (score >= 85) return 'epic';
+  if (score >= 65) return 'great';
+  return score >= 40 ? 'good' : 'fair';
+}
+
+export function scoreWindow(hours: readonly ForecastHour[], context: ScoringContext): WindowScore {
+  const meanAdjWindKt = meanBy(hours, ({ adjWindKt }) => adjWindKt);
+  const gustFactor = meanBy(hours, ({ gustKt, windKt }) => gustKt / windKt);
+  const quality =
+    computeStrength(meanAdjWindKt, SPORT_PROFILES[context.sport]) *
+    computeSteadiness(gustFactor) *
+    meanBy(hours, ({ dirDeg }) => computeDirectionSuitability(dirDeg, context.site));
+
+  const isSafe = !hours.some((hour) => isHourUnsafe(hour, context));
+  const score = Math.min(Math.round(100 * quality), isSafe ? 100 : MAX_UNSAFE_SCORE);
+  const isSteady = gustFactor <= MAX_STEADY_GUST_FACTOR;
+  return { score, grade: convertScoreToGrade(score), isSafe, isSteady };
+}
