@@ -1,0 +1,69 @@
+import type { Queryable } from '../../db/database.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { SPORTS } from '../../domain/enums.ts';
+import { computeWeatherDays, gradeDay } from '../../domain/forecast/engine.ts';
+import { getLocalDate } from '../../domain/local-time.ts';
+import { extractSummaryFacts } from '../../domain/summary/facts.ts';
+import { replaceSummaryFacts } from '../summaries/queries.ts';
+import { formatSharedFields, formatSportFields, predictHourlyTidesM } from './forecast-format.ts';
+import { loadForecastInputs } from './inputs.ts';
+import { upsertComputedForecast } from './queries.ts';
+import { selectModelRun, type StoredModelRun } from './run-queries.ts';
+import { renewForecastVersion } from './state-queries.ts';
+import {
+  deleteUnendedWindows,
+  insertSessionWindows,
+  selectStoredWindows,
+} from './window-queries.ts';
+
+/** Computes and stores every sport's forecast. `transaction` must hold the spot's forecast lock. */
+export async function publishForecast(
+  transaction: Queryable,
+  spotId: string,
+  run: StoredModelRun,
+  now: Date,
+): Promise<void> {
+  const inputs = await loadForecastInputs(transaction, spotId);
+  const { spot, spotModel, tide } = inputs;
+  const frozenWindows = await selectStoredWindows(transaction, {
+    spotIds: [spotId],
+    date: getLocalDate(now.getTime(), spot.timeZone),
+    endedBy: now,
+  });
+
+  const weatherDays = computeWeatherDays(run.hours, spotModel, now.getTime());
+  const sharedFields = formatSharedFields(inputs, run, weatherDays, now.getTime());
+  const tidesM = predictHourlyTidesM(inputs, weatherDays);
+
+  await deleteUnendedWindows(transaction, spotId, now);
+  for (const sport of SPORTS) {
+    const context = { sport, site: spot, fetchedAtMs: run.fetchedAtMs, tide, frozenWindows };
+    const days = weatherDays.map((day) => gradeDay(day, context));
+    const forecast = { ...formatSportFields(spotId, sport, days, tidesM), ...sharedFields };
+    const windows = days.flatMap((day) => day.windows);
+    const dayFacts = days.map((day) => ({
+      date: day.date,
+      facts: extractSummaryFacts(day, spot.timeZone),
+    }));
+
+    await upsertComputedForecast(transaction, spotId, forecast);
+    await insertSessionWindows(transaction, spotId, windows);
+    await replaceSummaryFacts(transaction, { spotId, sport }, dayFacts, now);
+  }
+}
+
+/**
+ * Recomputes a forecast from its stored model run. Call it after committing a change to the spot's
+ * fit, terrain or usable tide range. A spot without a run is left to its first refresh.
+ */
+export async function recomputeForecast(
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
+  spotId: string,
+): Promise<void> {
+  await runInTransaction(database, async (transaction) => {
+    await renewForecastVersion(transaction, spotId);
+    const run = await selectModelRun(transaction, spotId);
+    if (run) await publishForecast(transaction, spotId, run, clock.getTime());
+  });
+}
