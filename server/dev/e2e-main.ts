@@ -1,8 +1,8 @@
 /**
  * The server for end-to-end tests and screenshots: the dev entry's stand-ins and sample data in a
- * temporary database, with a clock that runs from START_TIME and no job scheduler. It listens on a
- * free loopback port (or PORT), prints `API_URL=<address>` when it is ready, and drops its
- * database on SIGTERM. Tests control it through these routes:
+ * temporary database, with a clock that runs from START_TIME, an unreachable AI service and no job
+ * scheduler. It listens on a free loopback port (or PORT), prints `API_URL=<address>` when it is
+ * ready, and drops its database on SIGTERM. Tests control it through these routes:
  *
  *   POST /dev/reset                 restores the database, the clock and the weather
  *   PUT  /dev/clock                 {time}
@@ -28,6 +28,7 @@ import { createTemporaryDatabase, dropDatabase } from './databases.ts';
 import { createDevDependencies } from './dev-dependencies.ts';
 import { createControlRouter } from './e2e/control-routes.ts';
 import { type FixedWeather, overrideWeather } from './e2e/fixed-weather.ts';
+import { startUnreachableService } from './e2e/unreachable-service.ts';
 import { seedSampleData } from './seed/sample-data.ts';
 
 /** A Thursday, 09:41 in Berlin. */
@@ -37,7 +38,13 @@ runEntryPoint(async () => {
   const databaseUrl = await createTemporaryDatabase();
   const clock = createControllableClock(START_TIME, Date.now);
   const fixedWeathers: FixedWeather[] = [];
-  const environment = { HOST: '127.0.0.1', PORT: '0', ...process.env, DATABASE_URL: databaseUrl };
+  const environment = {
+    HOST: '127.0.0.1',
+    PORT: '0',
+    AI_API_URL: `${await startUnreachableService()}/v1`,
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+  };
   const mail = createDevMailClient(() => undefined);
   const external = { ...createDevDependencies(environment, clock), mail };
   const weather = overrideWeather(external.weather, fixedWeathers);

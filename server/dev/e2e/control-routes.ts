@@ -1,7 +1,7 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 
-import { selectRow } from '../../src/db/database.ts';
+import { executeStatement, selectRow } from '../../src/db/database.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 import { refreshSpots } from '../../src/features/forecasts/refresh.ts';
@@ -55,6 +55,13 @@ export function createControlRouter(
     .put('/spots/:slug/weather', async (request, response) => {
       const spot = await requireSpotBySlug(dependencies, request.params.slug);
       fixedWeathers.push({ spot, dailyWind: dailyWindSchema.parse(request.body) });
+      // A refresh alone would keep the hours and windows that have ended.
+      for (const tableName of ['model_runs', 'session_windows']) {
+        await executeStatement(dependencies.database, 'DELETE FROM ?? WHERE spot_id = ?', [
+          tableName,
+          spot.id,
+        ]);
+      }
       await refreshSpots(dependencies, [spot]);
       response.json(spot);
     });

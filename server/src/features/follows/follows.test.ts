@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { countBy, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { overrideWeather } from '../../../dev/e2e/fixed-weather.ts';
 import { createGuest, createUser } from '../../../test/factories.ts';
+import { createDailyWind, createForecast } from '../../../test/fake-weather.ts';
 import { createSpot } from '../../../test/spot-factory.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
-import { refreshSpots } from '../forecasts/refresh.ts';
 import { mergeGuestFollows } from './queries.ts';
 
 const server = setUpTestServer();
@@ -32,14 +31,6 @@ async function getFollowList(caller) {
 
 async function getFollowedNames(caller) {
   return (await getFollowList(caller)).follows.map(({ spot }) => spot.name);
-}
-
-function refreshWithAfternoonWind(spot, wind) {
-  const dailyWind = { windKt: 5, gustKt: 7, periods: [{ startHour: 13, endHour: 17, ...wind }] };
-  return refreshSpots(
-    { ...server, weather: overrideWeather(server.weather, [{ spot, dailyWind }]) },
-    [spot],
-  );
 }
 
 describe.each([
@@ -135,7 +126,7 @@ describe('GET /follows', () => {
   it('returns seven days with grade and peak wind', async () => {
     const guest = createGuest();
     const [spot] = await followNewSpots(guest, ['A']);
-    await refreshWithAfternoonWind(spot, { windKt: 16, gustKt: 20 });
+    await createForecast(server, spot, createDailyWind(13, 17, { windKt: 16, gustKt: 20 }));
 
     const [{ days }] = (await getFollowList(guest)).follows;
 
@@ -145,8 +136,8 @@ describe('GET /follows', () => {
   it('promotes the best window across the spots', async () => {
     const guest = createGuest();
     const [goodSpot, epicSpot] = await followNewSpots(guest, ['A', 'B']);
-    await refreshWithAfternoonWind(goodSpot, { windKt: 16, gustKt: 20 });
-    await refreshWithAfternoonWind(epicSpot, { windKt: 23, gustKt: 27 });
+    await createForecast(server, goodSpot, createDailyWind(13, 17, { windKt: 16, gustKt: 20 }));
+    await createForecast(server, epicSpot, createDailyWind(13, 17, { windKt: 23, gustKt: 27 }));
 
     const { promotedWindows } = await getFollowList(guest);
 
