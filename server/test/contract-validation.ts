@@ -19,6 +19,13 @@ const validator = createValidator({
   },
 });
 
+/** Gives the validator the body as the client receives it, with each Date as text. */
+function serializeBeforeValidation(_request, response, next) {
+  const sendJson = response.json.bind(response);
+  response.json = (body) => sendJson(JSON.parse(JSON.stringify(body)));
+  next();
+}
+
 export function addContractValidation(app) {
-  return express().use(validator, app);
+  return express().use(validator, serializeBeforeValidation, app);
 }

@@ -1,15 +1,14 @@
 import express, { Router } from 'express';
 import { z } from 'zod';
 
-import { executeStatement, selectRow } from '../../src/db/database.ts';
+import { executeStatement } from '../../src/db/database.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 import { refreshSpots } from '../../src/features/forecasts/refresh.ts';
-import { SPOT_COLUMNS } from '../../src/features/spots/queries.ts';
-import type { Spot } from '../../src/features/spots/schemas.ts';
 import { selectUserById } from '../../src/features/users/queries.ts';
 import { jobs } from '../../src/jobs/job-list.ts';
 import type { ControllableClock } from '../controllable-clock.ts';
+import { requireSpotBySlug } from '../seed/lookups.ts';
 import { TEST_LOGINS } from '../seed/users.ts';
 import { dailyWindSchema, type FixedWeather } from './fixed-weather.ts';
 
@@ -20,13 +19,6 @@ export async function runJobByName(dependencies: Dependencies, name: string): Pr
   const job = jobs.find((candidate) => candidate.name === name);
   if (!job) throw new Error(`No job has name=${name}`);
   await job.run(dependencies, new AbortController().signal);
-}
-
-async function requireSpotBySlug({ database }: Dependencies, slug: string): Promise<Spot> {
-  const sql = `SELECT ${SPOT_COLUMNS} FROM spots WHERE slug = ?`;
-  const spot = await selectRow<Spot>(database, sql, [slug]);
-  if (!spot) throw new Error(`No spot has slug=${slug}`);
-  return spot;
 }
 
 export function createControlRouter(

@@ -1,3 +1,4 @@
+import { alertJobs } from '../features/alerts/jobs.ts';
 import { authJobs } from '../features/auth/jobs.ts';
 import { checkInJobs } from '../features/check-ins/jobs.ts';
 import { forecastJobs } from '../features/forecasts/jobs.ts';
@@ -8,6 +9,7 @@ import type { Job } from './job.ts';
 export const jobs: Job[] = [
   ...forecastJobs,
   ...summaryJobs,
+  ...alertJobs,
   ...learningJobs,
   ...checkInJobs,
   ...authJobs,
