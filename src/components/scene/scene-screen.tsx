@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 
 import { Column } from '@/components/ui/column';
 import { PageBody } from '@/components/ui/page-body';
@@ -20,10 +20,16 @@ interface SceneScreenProps extends Omit<ScreenProps, 'isScrollable'> {
   scene: SceneSpec;
   /** Shown on the sky, between the header and the scene. */
   banner?: ReactNode;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A screen that opens with a full-bleed scene. Its first child, a card, overlaps the water. */
-export function SceneScreen({ scene, banner, ...screenProps }: SceneScreenProps): ReactNode {
+export function SceneScreen({
+  scene,
+  banner,
+  onScroll,
+  ...screenProps
+}: SceneScreenProps): ReactNode {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const sceneHeight = Math.ceil(ARTWORK_HEIGHT * Math.min(width / ARTWORK_WIDTH, MAX_SCENE_SCALE));
@@ -53,6 +59,7 @@ export function SceneScreen({ scene, banner, ...screenProps }: SceneScreenProps)
         onScroll={(event) => {
           sceneTop.handleScroll(event);
           sceneBottom.handleScroll(event);
+          onScroll?.(event);
         }}
         {...screenProps}
       />

@@ -1,3 +1,4 @@
+import { FollowButton } from '@/components/follows/follow-button';
 import type { HeaderBarProps } from '@/components/ui/header-bar';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -12,5 +13,6 @@ export function useSpotHeader(): HeaderBarProps {
     title: spot.name,
     subtitle: formatSpotRegion(spot),
     onBack: goBack,
+    headerAction: <FollowButton spot={spot} />,
   };
 }

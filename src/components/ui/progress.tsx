@@ -10,14 +10,19 @@ interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   color?: ColorName;
+  trackColor?: ColorName;
 }
 
 /** Decorative: text beside it states the value. */
-export function ProgressBar({ fraction, color = 'wind' }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  fraction,
+  color = 'wind',
+  trackColor = 'inset',
+}: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.inset }]}>
+    <View aria-hidden style={[styles.bar, { backgroundColor: colors[trackColor] }]}>
       <View
         style={[
           styles.bar,

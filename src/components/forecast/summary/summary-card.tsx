@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AnswerCard, type Answer } from '@/components/ui/answer-card';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useNowMs } from '@/hooks/use-now-ms';
+
+import { findAlternativeWindow, hasWindowEnded, type DayForecast } from '../day-forecast';
+import type { SessionWindow, SpotForecast } from '../forecast-types';
+import { AlternativeButton } from './alternative-button';
+import { WarningList } from './warning-list';
+import { WindowMetrics } from './window-metrics';
+
+interface SummaryCardProps {
+  forecast: SpotForecast;
+  days: DayForecast[];
+  day: DayForecast;
+  onSelectDate: (date: string) => void;
+}
+
+function getAnswer(window: SessionWindow | undefined): Answer {
+  if (!window) return 'noWindow';
+  return window.isSafe ? window.grade : 'unsafe';
+}
+
+export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay, formatHourRange } = useFormatters();
+  const nowMs = useNowMs();
+  const { timeZone } = forecast.spot;
+  const window = day.featuredWindow;
+  const hasEnded = window !== undefined && hasWindowEnded(window, nowMs);
+  const dayName = formatDay(day.date, timeZone);
+  const title = window
+    ? `${dayName}, ${formatHourRange(window.start, window.end, timeZone)}`
+    : t(`forecast.noWindowTitles.${day.noWindowReason ?? 'no_data'}`, { day: dayName });
+
+  return (
+    <AnswerCard
+      answer={getAnswer(window)}
+      tag={hasEnded ? t('forecast.ended') : t(`common.sports.${forecast.sport}`)}
+      title={title}
+      message={day.summary?.text}
+      footer={window && <WindowMetrics window={window} day={day} />}
+    >
+      <WarningList warnings={day.warnings} tideFit={window?.tideFit ?? null} timeZone={timeZone} />
+      {(!window?.isSafe || hasEnded) && (
+        <AlternativeButton
+          window={findAlternativeWindow(days, day.date, nowMs)}
+          timeZone={timeZone}
+          onSelectDate={onSelectDate}
+        />
+      )}
+    </AnswerCard>
+  );
+}

@@ -1,0 +1,108 @@
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Separator } from '@/components/ui/separator';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/use-formatters';
+
+import type { CursorProps } from '../chart/cursor-store';
+import type { ForecastTide } from '../forecast-types';
+import { buildTideCurve } from './tide-curve';
+import { TidePlot } from './tide-plot';
+
+export function TideSection({
+  tide,
+  ...cursorProps
+}: CursorProps & { tide: ForecastTide }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTimeRange, formatTimeOfDay, formatDecimal } = useFormatters();
+  const { day, timeZone } = cursorProps.layout;
+  const curve = buildTideCurve(day, tide);
+  if (curve.points.length < 2) return null;
+
+  const usableTimes = curve.usableSpans
+    .map(({ startMs, endMs }) => formatTimeRange(startMs, endMs, timeZone))
+    .join(', ');
+  const spokenExtremes = curve.extremes.map(({ type, timeMs, heightM }) =>
+    t(`forecast.tide.spoken.${type}`, {
+      time: formatTimeOfDay(timeMs, timeZone),
+      height: formatDecimal(heightM),
+    }),
+  );
+
+  return (
+    <>
+      <Separator />
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <Icon icon={Waves} />
+          <Text role="heading" variant="subheading">
+            {t('forecast.tide.title')}
+          </Text>
+        </View>
+        {curve.limitsM.length > 0 && (
+          <Text variant="noteStrong" style={styles.usableTimes}>
+            {usableTimes === ''
+              ? t('forecast.tide.neverUsable')
+              : t('forecast.tide.usable', { times: usableTimes })}
+          </Text>
+        )}
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={[t('forecast.tide.curve'), ...spokenExtremes].join('. ')}
+      >
+        <TidePlot curve={curve} {...cursorProps} />
+      </View>
+      <TideNotes tide={tide} />
+    </>
+  );
+}
+
+function TideNotes({ tide: { station, usableRange } }: { tide: ForecastTide }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormatters();
+
+  function describeRange(): string | null {
+    const { minM = null, maxM = null } = usableRange ?? {};
+    if (minM !== null && maxM !== null)
+      return t('forecast.tide.between', { min: formatDecimal(minM), max: formatDecimal(maxM) });
+    if (minM !== null) return t('forecast.tide.above', { min: formatDecimal(minM) });
+    return maxM === null ? null : t('forecast.tide.below', { max: formatDecimal(maxM) });
+  }
+
+  const range = describeRange();
+  const sentences = [
+    range &&
+      t(usableRange?.isEstimate ? 'forecast.tide.estimatedRange' : 'forecast.tide.reportedRange', {
+        range,
+      }),
+    t('forecast.tide.station', { name: station.name, datum: station.chartDatum }),
+  ];
+
+  return (
+    <Text variant="note" color="textSecondary" style={styles.notes}>
+      {sentences.filter(Boolean).join(' ')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xl,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xl,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  usableTimes: { flexShrink: 1 },
+  notes: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
+});
