@@ -32,6 +32,14 @@ async function postPlatform(body) {
 
 beforeEach(() => restartWithProvider());
 
+describe('GET /auth/providers', () => {
+  it('lists only the providers with client ids', async () => {
+    await restartWithProvider({ clientIds: { apple: ['apple-client'], google: [] } });
+
+    expect((await server.api.get('/auth/providers')).body).toEqual({ providers: ['apple'] });
+  });
+});
+
 describe('POST /auth/platform', () => {
   it('creates an account with the proven address and initialSettings', async () => {
     const credential = await createCredential(PROVEN_CLAIMS);

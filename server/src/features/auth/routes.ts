@@ -1,3 +1,4 @@
+import { IDENTITY_PROVIDERS } from '../../clients/id-token-client.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { sendCode } from './codes.ts';
 import { createNonce } from './nonces.ts';
@@ -6,6 +7,7 @@ import {
   codeSignInSchema,
   nonceResponseSchema,
   platformSignInSchema,
+  providerListSchema,
   signInResultSchema,
 } from './schemas.ts';
 import { signInWithCode, signInWithPlatform } from './service.ts';
@@ -37,6 +39,16 @@ export const authRoutes: Route[] = [
     errors: { 400: ['code_incorrect', 'code_expired'], ...PROVIDER_ERRORS },
     handleRequest: (dependencies, { body, caller, clientAddress }) =>
       signInWithCode(dependencies, body, { clientAddress, deviceId: caller.deviceId }),
+  }),
+  defineRoute({
+    operationId: 'listProviders',
+    summary: 'Lists the providers whose ID tokens this server accepts',
+    method: 'get',
+    path: '/auth/providers',
+    access: 'public',
+    response: providerListSchema,
+    handleRequest: ({ idTokens }) =>
+      Promise.resolve({ providers: IDENTITY_PROVIDERS.filter(idTokens.isProviderConfigured) }),
   }),
   defineRoute({
     operationId: 'createNonce',

@@ -20,6 +20,9 @@ const codeSchema = z
   .overwrite((code) => code.replaceAll(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Expected six digits');
 
+const providerSchema = z.enum(IDENTITY_PROVIDERS).meta({ id: 'IdentityProvider' });
+export const providerListSchema = z.object({ providers: z.array(providerSchema) });
+
 const nonceSchema = z.string().regex(/^[0-9a-f]{64}$/, 'Expected a nonce from POST /auth/nonce');
 export const nonceResponseSchema = z.object({ nonce: nonceSchema });
 
@@ -31,7 +34,7 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 const platformCredentialSchema = z
   .object({
-    provider: z.enum(IDENTITY_PROVIDERS),
+    provider: providerSchema,
     idToken: z.string().max(8192),
     nonce: nonceSchema,
   })

@@ -1,0 +1,23 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import type { PlatformButtonProps, PlatformSignIn } from '@/services/platform-sign-in';
+
+function TestIdentityButton({ onPress }: PlatformButtonProps): ReactNode {
+  return (
+    <Button variant="secondary" icon={FlaskConical} label="Use test identity" onPress={onPress} />
+  );
+}
+
+/** Stands in for Apple and Google. Only the server's dev entry and the stub accept its token. */
+export const testIdentitySignIn: PlatformSignIn = {
+  provider: 'google',
+  Button: TestIdentityButton,
+  requestIdentity: (nonce) =>
+    Promise.resolve({
+      idToken: `test-identity:${nonce}`,
+      email: 'identity@whitecap.test',
+      givenName: 'Toni',
+    }),
+};

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/avatar';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { SectionHeader } from '@/components/ui/section-header';
+import { TextLink } from '@/components/ui/text-link';
+import { useSignOut } from '@/hooks/use-account';
+import { useSession } from '@/hooks/use-session';
+
+import { DeleteDataRow } from './delete-data-row';
+import { DisplayNameRow } from './display-name-row';
+
+/** `children` are further rows, shown above "Delete my data". */
+export function AccountSection({ children }: { children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const signOut = useSignOut();
+
+  return (
+    <>
+      <SectionHeader title={t('account.title')} />
+      <ListGroup>
+        {user ? (
+          <ListRow
+            leading={<Avatar name={user.displayName} size={40} />}
+            title={user.displayName ?? t('account.name.missing')}
+            titleVariant="strong"
+            subtitle={user.email ?? undefined}
+            action={<TextLink label={t('account.signOut')} onPress={signOut} />}
+          />
+        ) : (
+          <ListRow
+            leading={<Avatar name={null} size={40} />}
+            title={t('account.signIn')}
+            titleVariant="strong"
+            subtitle={t('account.guestSubtitle')}
+            onPress={() => {
+              router.navigate('/sign-in');
+            }}
+          />
+        )}
+        {user && <DisplayNameRow displayName={user.displayName} />}
+        {children}
+        {/* The key closes an account's confirmation when its session expires. */}
+        <DeleteDataRow key={user?.id} />
+      </ListGroup>
+    </>
+  );
+}

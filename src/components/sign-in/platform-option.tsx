@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Separator } from '@/components/ui/separator';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { type PlatformSignInMutation, useAcceptedPlatformSignIn } from '@/hooks/use-sign-in';
+import { isNetworkError, isRateLimitError } from '@/services/api/api-error';
+
+import { RequestErrorBanner } from './request-error-banner';
+
+export function PlatformOption({ mutation }: { mutation: PlatformSignInMutation }): ReactNode {
+  const { t } = useTranslation();
+  const platformSignIn = useAcceptedPlatformSignIn();
+  if (!platformSignIn) return null;
+
+  return (
+    <>
+      <View style={styles.divider}>
+        <View style={styles.line}>
+          <Separator />
+        </View>
+        <Text variant="note" color="textSecondary">
+          {t('account.email.or')}
+        </Text>
+        <View style={styles.line}>
+          <Separator />
+        </View>
+      </View>
+      <platformSignIn.Button
+        onPress={() => {
+          if (!mutation.isPending) mutation.mutate(platformSignIn);
+        }}
+      />
+      {mutation.isPending && <Spinner label={t('ui.loading')} />}
+      {mutation.error && <PlatformErrorBanner error={mutation.error} />}
+    </>
+  );
+}
+
+function PlatformErrorBanner({ error }: { error: Error }): ReactNode {
+  const { t } = useTranslation();
+  if (isNetworkError(error) || isRateLimitError(error)) return <RequestErrorBanner error={error} />;
+  return (
+    <Banner
+      tone="warning"
+      title={t('account.errors.title')}
+      detail={t('account.errors.platform')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  line: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DisplayNameForm } from '@/components/account/display-name-form';
+import { Screen } from '@/components/ui/screen';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useSession } from '@/hooks/use-session';
+import { usePlatformSignIn } from '@/hooks/use-sign-in';
+
+import { CodeStep } from './code-step';
+import { EmailForm } from './email-form';
+import { PlatformOption } from './platform-option';
+import { ResumeNote } from './resume-note';
+import { StepIntro } from './step-intro';
+import { TermsNote } from './terms-note';
+import { useSignInReason } from './use-sign-in-reason';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const goBack = useGoBack();
+  const reason = useSignInReason();
+  const platformSignIn = usePlatformSignIn();
+  const [typedEmail, setTypedEmail] = useState<string | null>(null);
+  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
+  const { identity, credentialToLink } = platformSignIn.data ?? {};
+
+  if (user?.displayName) {
+    return (
+      <Screen>
+        <WelcomeStep displayName={user.displayName} />
+      </Screen>
+    );
+  }
+
+  if (user) {
+    return (
+      <Screen onBack={goBack}>
+        <StepIntro title={t('account.name.title')}>{t('account.name.message')}</StepIntro>
+        <DisplayNameForm
+          defaultName={identity?.givenName}
+          submitLabel={t('common.actions.continue')}
+        />
+        <ResumeNote />
+      </Screen>
+    );
+  }
+
+  if (codeRecipient !== null) {
+    return (
+      <Screen
+        onBack={() => {
+          setCodeRecipient(null);
+        }}
+      >
+        <CodeStep email={codeRecipient} credentialToLink={credentialToLink} />
+      </Screen>
+    );
+  }
+
+  const signInIntro = reason === 'expired' ? 'expired' : 'signIn';
+  const intro = credentialToLink ? 'link' : signInIntro;
+  return (
+    <Screen onBack={goBack}>
+      <StepIntro title={t(`account.intros.${intro}.title`)}>
+        {t(`account.intros.${intro}.message`)}
+      </StepIntro>
+      <EmailForm
+        email={typedEmail ?? identity?.email ?? ''}
+        onChangeEmail={setTypedEmail}
+        onCodeSent={setCodeRecipient}
+      />
+      {!credentialToLink && <PlatformOption mutation={platformSignIn} />}
+      <TermsNote />
+    </Screen>
+  );
+}
+
+/** Closes the screen, and is visible during that transition. */
+function WelcomeStep({ displayName }: { displayName: string }): ReactNode {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const closeScreen = useEffectEvent(useGoBack());
+
+  useEffect(() => {
+    if (isFocused) closeScreen();
+  }, [isFocused]);
+
+  return <StepIntro title={t('account.welcome', { displayName })} />;
+}

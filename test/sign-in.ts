@@ -1,0 +1,18 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { STUB_SIGN_IN_CODE } from '../dev/stub-server/account-stub';
+
+export async function submitEmail(email = 'rider@whitecap.test') {
+  await userEvent.paste(await screen.findByLabelText('E-mail address'), email);
+  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+}
+
+export async function enterCode(code = STUB_SIGN_IN_CODE) {
+  await userEvent.paste(await screen.findByLabelText('Six-digit code'), code);
+}
+
+/** Signs in on the open Sign-in screen. A new account then needs a name. */
+export async function completeSignIn(email?: string) {
+  await submitEmail(email);
+  await enterCode();
+}
