@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { WeatherCredit } from '@/components/forecast/weather-credit';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useForecastPrefetch } from '@/hooks/use-spot-forecast';
 import type { ApiSchemas } from '@/services/api/api-client';
@@ -26,6 +27,7 @@ export function FollowList({ followList }: { followList: ApiSchemas['FollowList'
         />
       ))}
       <LockedFollows follows={followList.follows.filter(({ isLocked }) => isLocked)} />
+      <WeatherCredit source={followList.source} />
     </>
   );
 }
