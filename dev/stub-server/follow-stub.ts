@@ -18,7 +18,7 @@ export interface FollowState {
 export function createFollowStub(
   core: CoreState,
   { getForecast }: ForecastState,
-  countCheckIns: (spotId: string) => number = () => 0,
+  countCheckIns: (spotId: string) => number,
 ): FeatureStub<FollowState> {
   const follows: FollowState['follows'] = new Map();
   const getFollowLimit = (request: Pick<Request, 'headers'>): number | null =>

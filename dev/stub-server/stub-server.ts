@@ -2,13 +2,22 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import { createAccountStub, type AccountState } from './account-stub';
+import { createChatStub, type ChatState } from './chat-stub';
+import { createCheckInStub, type CheckInState } from './check-in-stub';
 import { type CoreState, createCoreState } from './core';
+import { createEventStub, type EventState } from './event-stub';
 import { createFollowStub, type FollowState } from './follow-stub';
 import { createForecastStub, type ForecastState } from './forecast-stub';
 import { createSearchHandlers } from './search-stub';
 import { createStubApp } from './stub-app';
 
-export type StubState = CoreState & ForecastState & FollowState & AccountState;
+export type StubState = CoreState &
+  EventState &
+  ForecastState &
+  FollowState &
+  AccountState &
+  ChatState &
+  CheckInState;
 
 export interface StubServer {
   url: string;
@@ -19,28 +28,38 @@ export interface StubServer {
 /** An in-memory stand-in for the server, with fixed forecasts. Port 0 selects a free port. */
 export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Promise<StubServer> {
   const core = createCoreState();
+  const events = createEventStub();
+  const checkIns = createCheckInStub(core, events.state);
   const forecasts = createForecastStub(core);
-  const follows = createFollowStub(core, forecasts.state);
+  const follows = createFollowStub(core, forecasts.state, checkIns.state.countCheckIns);
   const accounts = createAccountStub(core, follows.state);
+  const chat = createChatStub(core, events.state);
 
   const app = createStubApp(core.switches, {
     ...forecasts.handlers,
     ...follows.handlers,
     ...accounts.handlers,
+    ...chat.handlers,
+    ...checkIns.handlers,
     ...createSearchHandlers(core),
   });
   const httpServer = app.listen(port, host);
+  events.attachToServer(httpServer);
   await once(httpServer, 'listening');
 
   return {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     state: {
       ...core,
+      ...events.state,
       ...forecasts.state,
       ...follows.state,
       ...accounts.state,
+      ...chat.state,
+      ...checkIns.state,
     },
     async close() {
+      events.close();
       httpServer.close().closeAllConnections();
       await once(httpServer, 'close');
     },
