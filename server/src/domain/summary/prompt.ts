@@ -26,6 +26,6 @@ export function buildSummaryPrompts({ spotName, sport, language, facts }: Summar
   const draft = buildRuleSummary(facts, language).text;
   return {
     systemPrompt: instructions.join('\n'),
-    userPrompt: JSON.stringify({ spotName, sport, ...facts, draft }),
+    userPrompt: JSON.stringify({ spotName, sport, language, ...facts, draft }),
   };
 }
