@@ -3,6 +3,8 @@ import { clamp } from 'es-toolkit';
 /** The large-scale weather of one day. */
 export interface Regime {
   synopticKt: number;
+  /** Solar hour around which the synoptic wind is strongest. */
+  peakHour: number;
   /** Clockwise rotation from the prevailing direction of the climate. */
   veerDeg: number;
   gustFactor: number;
@@ -17,19 +19,19 @@ export interface Regime {
 // prettier-ignore
 const REGIME_CYCLE: readonly [Regime, ...Regime[]] = [
   // High pressure
-  { synopticKt: 5, veerDeg: 10, gustFactor: 1.22, cloudCoverPct: 5, thermalShare: 1 },
+  { synopticKt: 5, peakHour: 13, veerDeg: 10, gustFactor: 1.22, cloudCoverPct: 5, thermalShare: 1 },
   // Humid air ahead of a trough
-  { synopticKt: 9, veerDeg: -15, gustFactor: 1.35, cloudCoverPct: 35, thermalShare: 0.7, thunderstormSeason: 'summer' },
+  { synopticKt: 9, peakHour: 14, veerDeg: -15, gustFactor: 1.3, cloudCoverPct: 35, thermalShare: 0.7, thunderstormSeason: 'summer' },
   // Freshening breeze
-  { synopticKt: 16.5, veerDeg: -10, gustFactor: 1.33, cloudCoverPct: 30, thermalShare: 0 },
+  { synopticKt: 16.5, peakHour: 14, veerDeg: -10, gustFactor: 1.33, cloudCoverPct: 30, thermalShare: 0 },
   // Warm sector
-  { synopticKt: 24, veerDeg: 0, gustFactor: 1.17, cloudCoverPct: 45, thermalShare: 0 },
+  { synopticKt: 23.5, peakHour: 13, veerDeg: 0, gustFactor: 1.17, cloudCoverPct: 45, thermalShare: 0 },
   // Storm with a cold front
-  { synopticKt: 35, veerDeg: 5, gustFactor: 1.48, cloudCoverPct: 100, thermalShare: 0, thunderstormSeason: 'winter' },
+  { synopticKt: 35, peakHour: 15, veerDeg: 5, gustFactor: 1.48, cloudCoverPct: 100, thermalShare: 0, thunderstormSeason: 'winter' },
   // Cold air behind the front
-  { synopticKt: 19.5, veerDeg: 20, gustFactor: 1.38, cloudCoverPct: 55, thermalShare: 0 },
+  { synopticKt: 21, peakHour: 11, veerDeg: 12, gustFactor: 1.41, cloudCoverPct: 55, thermalShare: 0 },
   // Overcast calm
-  { synopticKt: 5, veerDeg: 40, gustFactor: 1.5, cloudCoverPct: 78, thermalShare: 0.15 },
+  { synopticKt: 5, peakHour: 11, veerDeg: 40, gustFactor: 1.5, cloudCoverPct: 78, thermalShare: 0.15 },
 ];
 
 /** A regime changes into the next one during this many hours on either side of midnight. */
@@ -51,6 +53,7 @@ export function interpolateRegime(solarDays: number): Regime {
 
   return {
     synopticKt: interpolateField('synopticKt'),
+    peakHour: interpolateField('peakHour'),
     veerDeg: interpolateField('veerDeg'),
     gustFactor: interpolateField('gustFactor'),
     cloudCoverPct: interpolateField('cloudCoverPct'),

@@ -61,12 +61,12 @@ export function computeSampleConditions(
   const convection = isThunderstormDay ? computePulse(solarHour, 18, 1.3) : 0;
   const thermalPulse = computePulse(solarHour, 13.8, 3.6 + 0.5 * seasonIndex);
   const thermalKt =
-    climate.thermalKt * regime.thermalShare * thermalPulse * (0.88 + 0.12 * seasonIndex);
+    climate.thermalKt * regime.thermalShare * thermalPulse * (0.94 + 0.06 * seasonIndex);
   // Daytime mixing brings more wind to the surface, and a thermal displaces the synoptic wind.
   const diurnalCycle = Math.cos((2 * Math.PI * (solarHour - 14)) / 24);
   const synopticKt =
     regime.synopticKt *
-    (0.62 + 0.38 * computePulse(solarHour, 13.5, 5.5)) *
+    (0.62 + 0.38 * computePulse(solarHour, regime.peakHour, 5.5)) *
     (1 - regime.thermalShare * thermalPulse);
 
   const cloudCoverPct = clamp(regime.cloudCoverPct + 15 * getNoise(1) + 80 * convection, 0, 100);

@@ -76,7 +76,7 @@ function generateModelHours(
   return range(Math.ceil(startMs / HOUR_MS) * HOUR_MS, endMs, HOUR_MS).flatMap((timeMs) => {
     const conditions = computeSampleConditions(location, timeMs);
     const leadHours = Math.max(0, (timeMs - runStartMs) / HOUR_MS);
-    const errorAmplitude = 0.1 + leadHours / 1500;
+    const errorAmplitude = 0.1 + leadHours / 1000;
     const entries = models.flatMap((model, index) => {
       if (leadHours >= model.horizonHours) return [];
       const error = errorAmplitude * computeNoise(location, timeMs, 10 + index);
