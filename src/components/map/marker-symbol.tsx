@@ -1,0 +1,91 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ON_GRADE_COLORS } from '@/components/ui/grade-badge';
+import { Icon } from '@/components/ui/icon';
+import { getCircleStyle } from '@/components/ui/surface-styles';
+import { Text } from '@/components/ui/text';
+import { SIZES } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import type { MapMarker } from '@/services/map-view';
+
+/** Width and height of every symbol, in points. */
+export const MARKER_SIZE = 30;
+export const CIRCLE_FILL_ALPHA_HEX = '1F';
+
+const PIN_STYLES = {
+  ready: { fill: 'link', iconColor: 'card', icon: Check },
+  catalogue: { fill: 'card', iconColor: 'text', icon: Plus },
+} as const;
+
+export interface MarkerSymbolProps {
+  marker: MapMarker;
+  /** Draws a pin as a dot. */
+  isCovered: boolean;
+}
+
+/** Where the marker's position lies, as a fraction of the symbol's height from its top. */
+export function getMarkerAnchorY({ marker, isCovered }: MarkerSymbolProps): number {
+  return marker.kind === 'numbered' || isCovered ? 0.5 : 1;
+}
+
+export function MarkerSymbol({ marker, isCovered }: MarkerSymbolProps): ReactNode {
+  const { colors } = useTheme();
+  const outlineStyle = { borderWidth: SIZES.outline, borderColor: colors.text };
+
+  if (marker.kind === 'numbered') {
+    return (
+      <View collapsable={false} style={styles.frame}>
+        <View style={[styles.disc, outlineStyle, { backgroundColor: colors[marker.grade] }]}>
+          <Text variant="noteStrong" color={ON_GRADE_COLORS[marker.grade]} allowFontScaling={false}>
+            {marker.number}
+          </Text>
+        </View>
+      </View>
+    );
+  }
+
+  const { fill, iconColor, icon } = PIN_STYLES[marker.kind];
+  return (
+    <View collapsable={false} style={styles.frame}>
+      <View
+        style={[
+          outlineStyle,
+          isCovered ? styles.dot : styles.pin,
+          { backgroundColor: colors[fill] },
+        ]}
+      >
+        {!isCovered && (
+          <View style={styles.pinIcon}>
+            <Icon icon={icon} size={14} color={iconColor} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function CenterSymbol(): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.center, { backgroundColor: colors.link, borderColor: colors.card }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: getCircleStyle(MARKER_SIZE),
+  disc: getCircleStyle(26),
+  dot: { ...getCircleStyle(7), borderWidth: 1 },
+  // A circle with one square corner, rotated so that the corner points down.
+  pin: {
+    ...getCircleStyle(24),
+    borderBottomRightRadius: 2,
+    marginBottom: 4,
+    transform: [{ rotate: '45deg' }],
+  },
+  pinIcon: { transform: [{ rotate: '-45deg' }] },
+  center: { ...getCircleStyle(14), borderWidth: 2.5 },
+});

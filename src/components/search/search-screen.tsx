@@ -1,0 +1,119 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsMutating } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { QueryBanner } from '@/components/ui/query-banner';
+import { Screen } from '@/components/ui/screen';
+import { SearchInput } from '@/components/ui/search-input';
+import { SPACING } from '@/constants/theme';
+import { ADD_SPOT_MUTATION_KEY } from '@/hooks/use-add-spot';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import { useFollows } from '@/hooks/use-follows';
+import { MAX_SEARCH_LENGTH, useSpotSearch } from '@/hooks/use-spot-search';
+import type { ApiSchemas } from '@/services/api/api-client';
+
+import { AddSpotSheet } from './add-spot-sheet';
+import { CardSegment } from './card-segment';
+import { SearchBanner } from './search-banner';
+import { SearchFallback } from './search-fallback';
+import { SearchMap } from './search-map';
+import { SpotRow } from './spot-row';
+import { useSearchCriteria } from './use-search-criteria';
+
+type Spot = ApiSchemas['Spot'];
+
+const RESULT_LIMIT = 500;
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const bottomClearance = useBottomClearance();
+  const listRef = useRef<FlashListRef<Spot>>(null);
+  const criteria = useSearchCriteria();
+  const results = useSpotSearch({ query: criteria.query, ...criteria.area, limit: RESULT_LIMIT });
+  const followedSpotIds = new Set(useFollows().data?.follows.map(({ spotId }) => spotId));
+  const isAddingSpot = useIsMutating({ mutationKey: ADD_SPOT_MUTATION_KEY }) > 0;
+  const [catalogueSpot, setCatalogueSpot] = useState<Spot | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const spots = results.data ?? [];
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [criteria.query]);
+
+  function openSpot({ id }: Spot): void {
+    setIsSheetVisible(false);
+    router.navigate({ pathname: '/spot/[id]', params: { id } });
+  }
+
+  function selectSpot(spot: Spot): void {
+    Keyboard.dismiss();
+    if (spot.status === 'catalogue') {
+      setCatalogueSpot(spot);
+      setIsSheetVisible(true);
+    } else {
+      openSpot(spot);
+    }
+  }
+
+  return (
+    <Screen title={t('common.tabs.search')} isScrollable={false}>
+      <SearchInput
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        value={criteria.text}
+        onChangeText={criteria.setText}
+        maxLength={MAX_SEARCH_LENGTH}
+        isBusy={results.isPlaceholderData || isAddingSpot}
+      />
+      <QueryBanner query={results} />
+      <View style={styles.list}>
+        <FlashList
+          ref={listRef}
+          data={spots}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: spot, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === spots.length - 1}>
+              <SpotRow
+                spot={spot}
+                isFollowed={followedSpotIds.has(spot.id)}
+                onSelect={selectSpot}
+              />
+            </CardSegment>
+          )}
+          ListHeaderComponent={
+            <SearchMap spots={spots} criteria={criteria} onSelect={selectSpot}>
+              <SearchBanner
+                criteria={criteria}
+                resultCount={results.isPlaceholderData ? 0 : spots.length}
+              />
+            </SearchMap>
+          }
+          ListEmptyComponent={<SearchFallback results={results} criteria={criteria} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: SPACING.gutter,
+            paddingBottom: bottomClearance,
+          }}
+        />
+      </View>
+      {catalogueSpot && (
+        <AddSpotSheet
+          key={catalogueSpot.id}
+          spot={catalogueSpot}
+          isVisible={isSheetVisible}
+          onVisibilityChange={setIsSheetVisible}
+          onAdded={openSpot}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -SPACING.gutter },
+});

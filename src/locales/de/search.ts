@@ -1,0 +1,43 @@
+import type { search as english } from '../en/search';
+
+export const search: typeof english = {
+  label: 'Spots suchen',
+  placeholder: 'Spot, See, Insel oder Land',
+  following: '{{region}} · Du folgst',
+  statuses: { ready: 'Bereit', learning: 'Lernt', estimating: 'Schätzung', catalogue: 'Katalog' },
+  showAll: 'Alle Spots zeigen',
+  locate: 'Meinen Standort verwenden',
+  area: {
+    action: 'Hier suchen',
+    count_one: '{{count}} Spot in diesem Gebiet',
+    count_other: '{{count}} Spots in diesem Gebiet',
+  },
+  location: {
+    denied: {
+      title: 'Standortzugriff ist aus',
+      detail: 'Verschiebe die Karte oder erlaube ihn in den Einstellungen deines Handys.',
+    },
+    unavailable: {
+      title: 'Standort nicht gefunden',
+      detail: 'Verschiebe die Karte oder schalte die Ortungsdienste ein.',
+    },
+  },
+  empty: {
+    text: {
+      title: 'Keine Spots gefunden',
+      message:
+        'Nichts passt zu „{{query}}“. Prüfe die Schreibweise oder such nach dem See, der Insel oder dem Land.',
+    },
+    area: {
+      title: 'Hier gibt es keine Spots',
+      message: 'Zoome heraus oder verschiebe die Karte an eine Küste oder einen See.',
+    },
+  },
+  add: {
+    title: '{{name}} wartet auf dich',
+    message:
+      'Hier gibt es noch keine Vorhersage. Füge den Spot hinzu und du hast in höchstens zwei Minuten eine Schätzung. Jede Windmeldung macht sie besser.',
+    action: 'Spot hinzufügen',
+    cancel: 'Jetzt nicht',
+  },
+};
