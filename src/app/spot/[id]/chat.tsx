@@ -1,1 +1,1 @@
-export { SpotTab as default } from '@/components/spot/spot-tab';
+export { ChatScreen as default } from '@/components/chat/chat-screen';

@@ -1,1 +1,1 @@
-export { SpotTab as default } from '@/components/spot/spot-tab';
+export { OccupancyScreen as default } from '@/components/occupancy/occupancy-screen';

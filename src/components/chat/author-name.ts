@@ -1,0 +1,7 @@
+import type { TFunction } from 'i18next';
+
+import type { ChatAuthor } from '@/domain/chat';
+
+export function getAuthorName(author: ChatAuthor | null, t: TFunction): string {
+  return author ? (author.displayName ?? t('chat.unnamedAuthor')) : t('chat.deletedAuthor');
+}

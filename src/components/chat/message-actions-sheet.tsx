@@ -1,0 +1,108 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Icon } from '@/components/ui/icon';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
+import { RADII, SPACING } from '@/constants/theme';
+import type { ChatMessage } from '@/domain/chat';
+import { listMessageActions, type MessageAction } from '@/domain/message-actions';
+import { useBlockMutation } from '@/hooks/use-blocked-users';
+import { useErrorToast } from '@/hooks/use-error-toast';
+import { useModerationMutation } from '@/hooks/use-message-moderation';
+import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { useSession } from '@/hooks/use-session';
+import { useTheme } from '@/hooks/use-theme';
+import { useToast } from '@/hooks/use-toast';
+
+import { getAuthorName } from './author-name';
+
+const ACTION_STYLES = {
+  flag: { icon: Flag, color: 'text' },
+  hide: { icon: EyeOff, color: 'warning' },
+  keep: { icon: Check, color: 'text' },
+  block: { icon: Ban, color: 'warning' },
+} as const;
+
+interface MessageActionsSheetProps {
+  isVisible: boolean;
+  message: ChatMessage;
+  isFlagged: boolean;
+  onClose: () => void;
+}
+
+/** Stays mounted while closed, so that a guest's action completes after sign-in. */
+export function MessageActionsSheet({
+  isVisible,
+  message,
+  isFlagged,
+  onClose,
+}: MessageActionsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { user } = useSession();
+  const requireSignIn = useRequireSignIn();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const blockMutation = useBlockMutation();
+  const moderationMutation = useModerationMutation();
+  const name = getAuthorName(message.author, t);
+
+  function runAction(action: MessageAction): void {
+    const callbacks = {
+      onSuccess: () => {
+        showToast({ tone: 'success', message: t(`chat.actions.${action}.done`, { name }) });
+      },
+      onError: showErrorToast,
+    };
+    if (action !== 'block') {
+      moderationMutation.mutate({ action, messageId: message.id }, callbacks);
+    } else if (message.author) {
+      blockMutation.mutate({ userId: message.author.id, isBlocked: true }, callbacks);
+    }
+  }
+
+  function selectAction(action: MessageAction): void {
+    onClose();
+    requireSignIn('moderation', () => {
+      runAction(action);
+    });
+  }
+
+  return (
+    <BottomSheet isVisible={isVisible} onClose={onClose} title={t('chat.actions.title', { name })}>
+      <View style={[styles.quote, { backgroundColor: colors.inset }]}>
+        <Text selectable>{message.text}</Text>
+      </View>
+      <ListGroup>
+        {listMessageActions(message, user, isFlagged).map((action) => (
+          <ListRow
+            key={action}
+            title={t(`chat.actions.${action}.title`, { name })}
+            titleVariant="strong"
+            titleColor={ACTION_STYLES[action].color}
+            subtitle={t(`chat.actions.${action}.effect`)}
+            leading={<Icon {...ACTION_STYLES[action]} />}
+            hasChevron={false}
+            onPress={() => {
+              selectAction(action);
+            }}
+          />
+        ))}
+      </ListGroup>
+      <TextLink label={t('common.actions.cancel')} onPress={onClose} style={styles.cancelLink} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  quote: { padding: SPACING.xl, borderRadius: RADII.card },
+  cancelLink: { marginBottom: -SPACING.lg },
+});

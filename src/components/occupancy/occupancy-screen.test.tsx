@@ -1,0 +1,52 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { STUB_USERS } from '../../../dev/stub-server/core';
+import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
+import { completeSignIn } from '../../../test/sign-in';
+
+const spotId = STUB_SPOTS.torbole.id;
+const route = `/spot/${spotId}/occupancy`;
+
+it("completes a guest's check-in after sign-in", async () => {
+  await renderApp({ route });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Check in' }));
+  await completeSignIn();
+
+  expect(await screen.findByText('You’re checked in')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Windsurf: 1')).toBeOnTheScreen();
+});
+
+it('lowers the count on check-out', async () => {
+  const { state, launchApp } = await installApp({ login: 'rider' });
+  state.checkInUser(STUB_USERS.rider.id, spotId, 'windsurf');
+  await launchApp(route);
+  await screen.findByText('1 on the water');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Check out' }));
+
+  expect(await screen.findByText('No check-ins yet')).toBeOnTheScreen();
+});
+
+it('moves a check-in from another spot with the selected sport', async () => {
+  const { state, launchApp } = await installApp({ login: 'rider' });
+  state.checkInUser(STUB_USERS.rider.id, STUB_SPOTS.walchensee.id, 'wingfoil');
+  await launchApp(route);
+  await screen.findByText('You’re checked in at Walchensee');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Check in here' }));
+
+  expect(await screen.findByLabelText('Windsurf: 1')).toBeOnTheScreen();
+  expect(state.countCheckIns(STUB_SPOTS.walchensee.id)).toBe(0);
+});
+
+it('disables the check-in with a message while offline', async () => {
+  await renderApp({ route, login: 'rider' });
+  await screen.findByText('No check-ins yet');
+
+  setDeviceOnline(false);
+
+  expect(screen.getByText('Checking in and out needs a connection.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
+});

@@ -1,0 +1,39 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Chat } from '@/domain/chat';
+import { createChatCache } from '@/services/chat/chat-cache';
+import { CACHE_POLICIES } from '@/services/query/cache-policies';
+
+import { useApi } from './use-api';
+import { useServerEvents, useSpotSubscription } from './use-server-events';
+
+export function useChat(spotId: string): UseQueryResult<Chat> {
+  const { queryKey, fetchChat, storeChange } = createChatCache(useApi(), useQueryClient(), spotId);
+
+  useSpotSubscription({ channel: 'chat', spotIds: [spotId] }, queryKey);
+  useServerEvents((event) => {
+    if (event.type === 'messageAdded' && event.spotId === spotId) {
+      void storeChange({ revision: event.revision, messages: [event.message] });
+    } else if (event.type === 'messageRemoved' && event.spotId === spotId) {
+      void storeChange({ revision: event.revision, removedMessageIds: [event.messageId] });
+    }
+  });
+
+  return useQuery({
+    ...CACHE_POLICIES.user,
+    queryKey,
+    queryFn: ({ signal }) => fetchChat(signal),
+    staleTime: 0,
+  });
+}
+
+export function useOlderPageMutation(spotId: string): UseMutationResult<void, Error, void> {
+  const { loadOlderPage } = createChatCache(useApi(), useQueryClient(), spotId);
+  return useMutation({ mutationFn: loadOlderPage });
+}

@@ -1,0 +1,63 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { getEpochMs } from '@/domain/time';
+import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { CACHE_POLICIES } from '@/services/query/cache-policies';
+
+import { useApi } from './use-api';
+import { FOLLOWS_QUERY_KEY } from './use-follows';
+import { useNowMs } from './use-now-ms';
+import { OCCUPANCY_QUERY_KEY } from './use-occupancy';
+import { useSession } from './use-session';
+
+export type CheckIn = ApiSchemas['CheckIn'];
+type CheckInRequest = Pick<CheckIn, 'spotId' | 'sport'>;
+
+const CHECK_IN_QUERY_KEY = ['checkIn'];
+
+/** The user's check-in at any spot. Null for a guest, while it loads and once it has expired. */
+export function useCurrentCheckIn(): CheckIn | null {
+  const api = useApi();
+  const { user } = useSession();
+  const nowMs = useNowMs();
+  const { data } = useQuery({
+    ...CACHE_POLICIES.persistedUser,
+    queryKey: CHECK_IN_QUERY_KEY,
+    queryFn: ({ signal }) => unwrapResponse(api.GET('/me/check-in', { signal })),
+    enabled: user !== null,
+  });
+
+  return user && data?.checkIn && getEpochMs(data.checkIn.expiresAt) > nowMs ? data.checkIn : null;
+}
+
+/** Checks the user in, or out when called with null. */
+export function useCheckInMutation(): UseMutationResult<
+  CheckIn | null,
+  Error,
+  CheckInRequest | null
+> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    async mutationFn(body) {
+      if (body) return unwrapResponse(api.PUT('/me/check-in', { body }));
+      await unwrapResponse(api.DELETE('/me/check-in'));
+      return null;
+    },
+    async onSuccess(checkIn) {
+      // Right after sign-in the first fetch is still running and would overwrite the result.
+      await queryClient.cancelQueries({ queryKey: CHECK_IN_QUERY_KEY });
+      queryClient.setQueryData(CHECK_IN_QUERY_KEY, { checkIn });
+      void queryClient.invalidateQueries({ queryKey: OCCUPANCY_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: FOLLOWS_QUERY_KEY });
+    },
+    // The server may have applied a request whose response was lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: CHECK_IN_QUERY_KEY }),
+  });
+}

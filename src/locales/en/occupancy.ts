@@ -1,0 +1,21 @@
+export const occupancy = {
+  count: '{{count}} on the water',
+  privacy: 'We show how many, never who.',
+  emptyTitle: 'No check-ins yet',
+  emptyMessage: 'Heading out? Check in so others know. We never show your name.',
+  bySport: 'Out now',
+  checkIn: 'Check in',
+  checkInHere: 'Check in here',
+  checkOut: 'Check out',
+  checkedIn: 'You’re checked in',
+  checkedInElsewhere: 'You’re checked in at {{spot}}',
+  since: 'Since {{time}}',
+  duration: 'We check you out after 4 hours.',
+  expiryTime: 'We check you out at {{time}}.',
+  endsOtherCheckIn: 'This ends your other check-in.',
+  offline: 'Checking in and out needs a connection.',
+  safety: {
+    title: 'Nobody monitors check-ins',
+    message: 'Tell someone ashore when you expect to be back. In an emergency, call 112.',
+  },
+};
