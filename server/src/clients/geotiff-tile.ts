@@ -37,6 +37,7 @@ function createByteSource(file: FileHandle, fileSize: number): ByteSource {
     const { bytesRead } = await file.read(bytes, 0, bytes.length, offset);
     return { offset, length: bytesRead, data: bytes.buffer.slice(0, bytesRead) };
   };
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- geotiff does not export the BaseSource class.
   return {
     fileSize,
     fetchSlice,
