@@ -7,6 +7,7 @@ import type { WeatherClient } from './clients/weather-client.ts';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import type { Clock } from './domain/time.ts';
+import { createForecastCache, type ForecastCache } from './features/forecasts/forecast-cache.ts';
 import { type BackgroundTasks, createBackgroundTasks } from './jobs/background-tasks.ts';
 import { createEventBus, type EventBus } from './realtime/event-bus.ts';
 
@@ -28,7 +29,9 @@ export interface Connections {
 }
 
 /** The external dependencies plus the connections and caches of one server instance. */
-export interface Dependencies extends ExternalDependencies, Connections {}
+export interface Dependencies extends ExternalDependencies, Connections {
+  forecastCache: ForecastCache;
+}
 
 function openConnections({ config, logger }: ExternalDependencies): Connections {
   return {
@@ -42,5 +45,5 @@ export function createDependencies(
   external: ExternalDependencies,
   connections: Connections = openConnections(external),
 ): Dependencies {
-  return { ...external, ...connections };
+  return { ...external, ...connections, forecastCache: createForecastCache(connections.database) };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { WeatherCredit } from '@/components/forecast/weather-credit';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useLiveCheckInCounts } from '@/hooks/use-live-check-in-counts';
 import { useForecastPrefetch } from '@/hooks/use-spot-forecast';
 import type { ApiSchemas } from '@/services/api/api-client';
 
@@ -15,6 +16,7 @@ export function FollowList({ followList }: { followList: ApiSchemas['FollowList'
   const isOnline = useIsOnline();
   const activeFollows = followList.follows.filter(({ isLocked }) => !isLocked);
   const spotIds = activeFollows.map(({ spotId }) => spotId);
+  useLiveCheckInCounts(spotIds);
   useForecastPrefetch(spotIds.slice(0, MAX_PREFETCH_COUNT));
 
   return (

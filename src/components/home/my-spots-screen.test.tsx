@@ -1,0 +1,64 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
+
+const { torbole, walchensee, vassiliki, stPeterOrding } = STUB_SPOTS;
+
+async function installWithFollows(...spots) {
+  const app = await installApp();
+  for (const { id } of spots) app.state.follows.set(id, null);
+  return app;
+}
+
+function findTorboleCard() {
+  return screen.findByRole('button', { name: /^Torbole\. / });
+}
+
+describe('Home', () => {
+  it('replaces the empty state when a popular spot is followed', async () => {
+    await renderApp();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Follow Torbole' }));
+
+    expect(await findTorboleCard()).toBeOnTheScreen();
+  });
+
+  it("names each day's grade, peak wind and warning", async () => {
+    const app = await installWithFollows(torbole);
+
+    await app.launchApp();
+
+    expect(await findTorboleCard()).toHaveAccessibleName(
+      /Today: Great, 18 kt\. Tomorrow: Good, 16 kt\. \w+: Epic, 24 kt, Strong gusts/,
+    );
+  });
+
+  it('keeps the grades and hides the check-in count while offline', async () => {
+    const app = await installWithFollows(torbole);
+    await app.launchApp();
+    await screen.findByText(/on the water/);
+
+    setDeviceOnline(false);
+
+    expect(await findTorboleCard()).toHaveAccessibleName(/^Torbole\. Today: Great/);
+  });
+
+  it('shows no grades for a forecast that is older than 48 hours', async () => {
+    const app = await installWithFollows(torbole);
+    app.state.forecastOverrides.updatedAt = new Date(Date.now() - 49 * 3_600_000).toISOString();
+
+    await app.launchApp();
+
+    expect(await findTorboleCard()).toHaveAccessibleName(/water\. Forecast expired$/);
+  });
+
+  it('unfollows a locked spot', async () => {
+    const app = await installWithFollows(torbole, walchensee, vassiliki, stPeterOrding);
+    await app.launchApp();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Unfollow St. Peter-Ording' }));
+
+    await waitFor(() => expect(screen.queryByText('Locked')).toBeNull());
+  });
+});
