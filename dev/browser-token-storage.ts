@@ -1,0 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { TokenStorage } from '@/services/token-storage';
+
+const TOKEN_KEY = 'session-token';
+
+/** A browser has no keychain. */
+export const browserTokenStorage: TokenStorage = {
+  readToken: () => AsyncStorage.getItem(TOKEN_KEY),
+  writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
+  deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+};

@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { Platform } from 'react-native';
+
+import { GoogleMapView } from '@/components/map/google-map-view';
+import { createDeviceSignIn } from '@/components/sign-in/device-sign-in';
+import { registerApp } from '@/register-app';
+import { buildConfig } from '@/services/build-config';
+import { setNativeTheme } from '@/services/native-theme';
+import { secureTokenStorage } from '@/services/secure-token-storage';
+
+const { apiBaseUrl } = buildConfig;
+if (!apiBaseUrl) throw new Error('WHITECAP_API_URL was not set when the app was built');
+
+registerApp({
+  apiBaseUrl,
+  tokenStorage: secureTokenStorage,
+  setNativeTheme,
+  // Mounting the map without a key crashes on Android.
+  MapView: buildConfig.googleMapsPlatforms.includes(Platform.OS) ? GoogleMapView : null,
+  platformSignIn: createDeviceSignIn(buildConfig.googleWebClientId),
+});

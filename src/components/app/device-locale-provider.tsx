@@ -1,0 +1,24 @@
+import { useCalendars, useLocales } from 'expo-localization';
+import { type ReactNode, useEffect } from 'react';
+
+import { selectAppLocale } from '@/domain/language';
+import { LocaleContext } from '@/hooks/use-app-locale';
+import { i18n } from '@/services/i18n';
+
+export function DeviceLocaleProvider({ children }: { children: ReactNode }): ReactNode {
+  const { language, languageTag } = selectAppLocale(useLocales());
+  const [calendar] = useCalendars();
+  const is24Hour = calendar.uses24hourClock ?? true;
+  const deviceTimeZone = calendar.timeZone ?? 'UTC';
+
+  // Android changes the language without restarting the app.
+  useEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <LocaleContext value={{ language, languageTag, is24Hour, deviceTimeZone }}>
+      {children}
+    </LocaleContext>
+  );
+}

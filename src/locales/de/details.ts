@@ -1,0 +1,3 @@
+import type { details as english } from '../en/details';
+
+export const details: typeof english = {};

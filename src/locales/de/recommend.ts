@@ -1,0 +1,3 @@
+import type { recommend as english } from '../en/recommend';
+
+export const recommend: typeof english = {};

@@ -1,0 +1,17 @@
+import type { AppServices } from '../app-services';
+import { getDeviceId } from '../device-id';
+import { deleteSession, sessionStore } from '../session-store';
+import { type ApiClient, createApiClient } from './api-client';
+
+/** Creates the client that calls the API as this device and its signed-in user. */
+export function createSessionApiClient({
+  apiBaseUrl,
+  tokenStorage,
+}: Pick<AppServices, 'apiBaseUrl' | 'tokenStorage'>): ApiClient {
+  return createApiClient({
+    baseUrl: apiBaseUrl,
+    getToken: () => sessionStore.getState().session?.token,
+    getDeviceId,
+    onUnauthorized: () => void deleteSession(tokenStorage, { isExpired: true }),
+  });
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { saveDeviceId } from './device-id';
+import { deleteSession, restoreSession } from './session-store';
+import { restorePersistedStores } from './storage/persisted-store';
+import type { TokenStorage } from './token-storage';
+
+/** Loads every persisted store and the session. Runs before the first screen or background task. */
+export async function restoreLocalData(tokenStorage: TokenStorage, nowMs: number): Promise<void> {
+  await restorePersistedStores();
+  // With an unreadable keychain or a full disk, the app still opens.
+  await Promise.allSettled([restoreSession(tokenStorage, nowMs), saveDeviceId()]);
+}
+
+/** Returns the app to the state of a new installation, with a new device id. */
+export async function clearLocalData(
+  tokenStorage: TokenStorage,
+  queryClient: QueryClient,
+): Promise<void> {
+  await deleteSession(tokenStorage);
+  await queryClient.cancelQueries();
+  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  await restorePersistedStores();
+  queryClient.removeQueries();
+  await saveDeviceId();
+}
