@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ComponentType } from 'react';
+
+import { RootStack } from '@/components/app/root-stack';
+import type { Settings } from '@/domain/settings';
+import { AppServicesContext } from '@/hooks/use-app-services';
+import type { AppServices } from '@/services/app-services';
+
+import { createStubSession } from '../dev/stub-server/core';
+import { startStubServer, type StubServer } from '../dev/stub-server/stub-server';
+import { testIdentitySignIn } from '../dev/test-identity-sign-in';
+import { device, notifyConnectivityListeners } from './fake-device';
+import { FakeMapView } from './fake-map-view';
+import { memoryAsyncStorage } from './memory-async-storage';
+import { createMemoryTokenStorage } from './memory-token-storage';
+import { buildStoredEntries } from './stored-entries';
+
+interface InstallOptions {
+  /** Changes to the default settings. Null stores none, as in a new installation. */
+  settings?: Partial<Settings> | null;
+  /** The signed-in user; a guest when omitted. */
+  login?: 'rider' | 'pro' | 'moderator';
+  services?: Partial<AppServices>;
+  /** Screens by route name that are added to, or replace, those in src/app. */
+  routes?: Record<string, ComponentType>;
+}
+
+const runningServers: StubServer[] = [];
+
+afterEach(async () => {
+  await cleanupAsync();
+  await Promise.all(runningServers.splice(0).map((server) => server.close()));
+});
+
+function buildServices(apiBaseUrl: string, token?: string): AppServices {
+  return {
+    apiBaseUrl,
+    tokenStorage: createMemoryTokenStorage(token),
+    setNativeTheme: () => undefined,
+    MapView: FakeMapView,
+    platformSignIn: testIdentitySignIn,
+  };
+}
+
+/** Starts a stub server and fills the device's storage. Arrange `state`, then call `launchApp`. */
+export async function installApp({ settings, login, services, routes = {} }: InstallOptions = {}) {
+  const server = await startStubServer();
+  runningServers.push(server);
+  const deviceId = randomUUID();
+  const session = login && createStubSession(server.state, login);
+  const appServices = { ...buildServices(server.url, session?.token), ...services };
+  const entries =
+    settings === null ? {} : buildStoredEntries({ deviceId, settings, user: session?.user });
+  for (const [key, value] of Object.entries(entries)) await memoryAsyncStorage.setItem(key, value);
+
+  let view: ReturnType<typeof renderRouter> | undefined;
+
+  /** Resolves when the first screen is shown. A second call restarts the app from its storage. */
+  async function launchApp(route = '/') {
+    view?.unmount();
+    view = renderRouter(
+      { appDir: 'src/app', overrides: routes },
+      {
+        initialUrl: route,
+        wrapper: ({ children }) => (
+          <AppServicesContext value={appServices}>{children}</AppServicesContext>
+        ),
+      },
+    );
+    // renderRouter installs fake timers, under which no request completes.
+    jest.useRealTimers();
+    await waitFor(() => screen.UNSAFE_getByType(RootStack));
+  }
+
+  return {
+    server,
+    state: server.state,
+    deviceId,
+    user: session?.user,
+    services: appServices,
+    launchApp,
+    getRoute: () => view?.getPathnameWithParams(),
+  };
+}
+
+export async function renderApp({ route, ...options }: InstallOptions & { route?: string } = {}) {
+  const app = await installApp(options);
+  await app.launchApp(route);
+  return app;
+}
+
+/** Switches airplane mode: NetInfo reports the change, and requests fail while offline. */
+export function setDeviceOnline(isOnline: boolean) {
+  device.isOnline = isOnline;
+  act(notifyConnectivityListeners);
+}

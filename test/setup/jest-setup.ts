@@ -1,0 +1,32 @@
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { WebSocket } from 'ws';
+
+import { device, resetDevice } from '../fake-device';
+import { resetMemoryStorage } from '../memory-async-storage';
+
+const nodeFetch = globalThis.fetch;
+
+function fetchWhenOnline(...parameters: Parameters<typeof fetch>) {
+  return device.isOnline
+    ? nodeFetch(...parameters)
+    : Promise.reject(new TypeError('Network request failed'));
+}
+
+Object.assign(globalThis, { fetch: fetchWhenOnline, WebSocket });
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Responses arrive between a test's steps, and the cache's timers must not keep Jest running.
+notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver));
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(() => {
+  resetDevice();
+  resetMemoryStorage();
+});

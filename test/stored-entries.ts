@@ -1,0 +1,26 @@
+import type { Settings } from '@/domain/settings';
+import type { UserProfile } from '@/services/session-store';
+
+const ONBOARDED_SETTINGS: Settings = {
+  sport: 'windsurf',
+  windUnit: 'kt',
+  tempUnit: 'c',
+  theme: 'system',
+  bodyWeightKg: null,
+  isOnboarded: true,
+};
+
+interface Installation {
+  deviceId: string;
+  settings?: Partial<Settings>;
+  user?: UserProfile;
+}
+
+/** The storage keys and values of an installation that has completed onboarding. */
+export function buildStoredEntries({ deviceId, settings, user }: Installation) {
+  return {
+    'store:device-id:v1': JSON.stringify(deviceId),
+    'store:settings:v1': JSON.stringify({ ...ONBOARDED_SETTINGS, ...settings }),
+    'store:profile:v1': JSON.stringify(user ?? null),
+  };
+}
