@@ -1,0 +1,1 @@
+export { DisclaimerStep as default } from '@/components/onboarding/disclaimer-step';

@@ -1,0 +1,1 @@
+export { SportStep as default } from '@/components/onboarding/sport-step';

@@ -1,0 +1,1 @@
+export { UnitsStep as default } from '@/components/onboarding/units-step';

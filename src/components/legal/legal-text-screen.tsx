@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { useGoBack } from '@/hooks/use-go-back';
+import { buildConfig } from '@/services/build-config';
+
+export function LegalTextScreen({ page }: { page: 'safety' | 'privacy' | 'terms' }): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { operatorName, supportEmail } = buildConfig;
+
+  return (
+    <Screen title={t(`legal.${page}.title`)} onBack={goBack}>
+      <ListGroup>
+        {t(`legal.${page}.sections`, { returnObjects: true }).map(({ title, body }) => (
+          <View key={title} style={styles.section}>
+            <Text role="heading" variant="subheading">
+              {title}
+            </Text>
+            <Text selectable>{body}</Text>
+          </View>
+        ))}
+      </ListGroup>
+      {operatorName !== undefined && (
+        <Text selectable variant="note" color="textSecondary" align="center">
+          {t('legal.operator', { operatorName })} {supportEmail}
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, padding: SPACING.gutter },
+});

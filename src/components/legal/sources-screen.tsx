@@ -1,0 +1,43 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/icon';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Text } from '@/components/ui/text';
+import { CREDIT_GROUPS } from '@/constants/credits';
+import { useErrorToast } from '@/hooks/use-error-toast';
+import { useGoBack } from '@/hooks/use-go-back';
+
+export function SourcesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const showErrorToast = useErrorToast();
+
+  return (
+    <Screen title={t('legal.credits.title')} onBack={goBack}>
+      <Text color="textSecondary">{t('legal.credits.message')}</Text>
+      {CREDIT_GROUPS.map(({ id, credits }) => (
+        <Fragment key={id}>
+          <SectionHeader title={t(`legal.credits.groups.${id}`)} />
+          <ListGroup>
+            {credits.map(({ name, notice, url }) => (
+              <ListRow
+                key={name}
+                title={name}
+                titleVariant="strong"
+                subtitle={notice}
+                hasChevron={false}
+                trailing={<Icon icon={ExternalLinkIcon} size={18} color="link" />}
+                onPress={() => void openBrowserAsync(url).catch(showErrorToast)}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { ListRow } from '@/components/ui/list';
+import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
+import { SPACING } from '@/constants/theme';
+
+import { SceneCard } from './scene-card';
+import { StepScreen } from './step-screen';
+
+export function DisclaimerStep(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <StepScreen
+      stepNumber={1}
+      title={t('onboarding.welcome.title')}
+      message={t('onboarding.welcome.message')}
+      footer={
+        <Button
+          label={t('onboarding.welcome.accept')}
+          onPress={() => {
+            router.navigate('/onboarding/sport');
+          }}
+        />
+      }
+    >
+      <SceneCard scene={{ sky: 'clear', waterType: 'lake', otter: 'windsurf' }}>
+        <ListRow
+          title={t('onboarding.welcome.disclaimerTitle')}
+          titleVariant="subheading"
+          leading={<IconCircle icon={TriangleAlert} fill="warningSurface" />}
+        >
+          <Text>{t('onboarding.welcome.disclaimer')}</Text>
+        </ListRow>
+      </SceneCard>
+      <View style={styles.links}>
+        {(['safety', 'privacy', 'terms'] as const).map((page) => (
+          <TextLink
+            key={page}
+            isSmall
+            label={t(`legal.${page}.title`)}
+            onPress={() => {
+              router.navigate(`/legal/${page}`);
+            }}
+          />
+        ))}
+      </View>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: SPACING.xl,
+  },
+});

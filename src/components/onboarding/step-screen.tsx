@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StepProgress } from '@/components/ui/progress';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useGoBack } from '@/hooks/use-go-back';
+
+const STEP_COUNT = 4;
+
+interface StepScreenProps {
+  /** Counted from 1. */
+  stepNumber: number;
+  title: string;
+  message: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function StepScreen({
+  stepNumber,
+  title,
+  message,
+  footer,
+  children,
+}: StepScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const isFirstStep = stepNumber === 1;
+
+  return (
+    <Screen
+      onBack={isFirstStep ? undefined : goBack}
+      headerContent={
+        <View style={isFirstStep && styles.backButtonSpace}>
+          <StepProgress stepNumber={stepNumber} stepCount={STEP_COUNT} />
+        </View>
+      }
+      headerAction={
+        <Text variant="note" color="textSecondary" align="right" style={styles.counter}>
+          {t('onboarding.progress', { stepNumber, stepCount: STEP_COUNT })}
+        </Text>
+      }
+      footer={footer}
+    >
+      <View style={styles.texts}>
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backButtonSpace: { marginLeft: SIZES.touchTarget + SPACING.xl },
+  counter: { minWidth: SIZES.touchTarget },
+  texts: { gap: SPACING.xs, marginVertical: SPACING.xs },
+});

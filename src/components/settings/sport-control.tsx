@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SPORTS } from '@/domain/sport';
+import { useSettings } from '@/hooks/use-settings';
+import { useUpdateSettings } from '@/hooks/use-update-settings';
+
+export function SportControl(): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <SegmentedControl
+      label={t('settings.sport')}
+      options={SPORTS.map((sport) => ({ value: sport, label: t(`common.sports.${sport}`) }))}
+      value={settings.sport}
+      onChange={(sport) => {
+        updateSettings({ sport });
+      }}
+    />
+  );
+}

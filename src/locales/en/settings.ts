@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  sport: 'Sport',
+  windUnit: 'Wind',
+  tempUnit: 'Air',
+  theme: 'Theme',
+  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  bodyWeight: {
+    title: 'Body weight',
+    subtitle: 'For gear size suggestions',
+    message: 'Whitecap uses it to suggest a sail, kite or wing size. It never leaves your phone.',
+    label: 'Weight',
+    unit: 'kg',
+    value: '{{weight}} kg',
+    notSet: 'Not set',
+    remove: 'Remove weight',
+    invalid: 'Enter a weight from {{minKg}} to {{maxKg}} kg.',
+  },
+  about: 'About',
+  version: 'Whitecap {{version}}',
+};
