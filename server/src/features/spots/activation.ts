@@ -1,13 +1,30 @@
 import type { Dependencies } from '../../dependencies.ts';
+import { refreshSpots } from '../forecasts/refresh.ts';
+import { computeSpotTerrain } from '../terrain/service.ts';
 import { requireSpot, updateCatalogueSpotToEstimating } from './queries.ts';
 import type { Spot } from './schemas.ts';
 
+/**
+ * Returns without waiting for the terrain and the first forecast. If that task fails or the server
+ * stops first, the refresh job computes the forecast.
+ */
 export async function activateSpot(
   dependencies: Dependencies,
   spotId: string,
   userId: string,
 ): Promise<Spot> {
-  const { database, clock } = dependencies;
-  await updateCatalogueSpotToEstimating(database, { spotId, userId, addedAt: clock.getTime() });
-  return requireSpot(database, spotId);
+  const { database, clock, backgroundTasks } = dependencies;
+  const isActivated = await updateCatalogueSpotToEstimating(database, {
+    spotId,
+    userId,
+    addedAt: clock.getTime(),
+  });
+  const spot = await requireSpot(database, spotId);
+  if (isActivated) {
+    backgroundTasks.startTask('compute-first-forecast', async (signal) => {
+      await computeSpotTerrain(dependencies, spot);
+      await refreshSpots(dependencies, [spot], signal);
+    });
+  }
+  return spot;
 }
