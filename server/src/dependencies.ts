@@ -8,6 +8,10 @@ import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import type { Clock } from './domain/time.ts';
 import { createForecastCache, type ForecastCache } from './features/forecasts/forecast-cache.ts';
+import {
+  createPopularSpotCache,
+  type PopularSpotCache,
+} from './features/spots/popular-spot-cache.ts';
 import { type BackgroundTasks, createBackgroundTasks } from './jobs/background-tasks.ts';
 import { createEventBus, type EventBus } from './realtime/event-bus.ts';
 
@@ -31,6 +35,7 @@ export interface Connections {
 /** The external dependencies plus the connections and caches of one server instance. */
 export interface Dependencies extends ExternalDependencies, Connections {
   forecastCache: ForecastCache;
+  popularSpotCache: PopularSpotCache;
 }
 
 function openConnections({ config, logger }: ExternalDependencies): Connections {
@@ -45,5 +50,10 @@ export function createDependencies(
   external: ExternalDependencies,
   connections: Connections = openConnections(external),
 ): Dependencies {
-  return { ...external, ...connections, forecastCache: createForecastCache(connections.database) };
+  return {
+    ...external,
+    ...connections,
+    forecastCache: createForecastCache(connections.database),
+    popularSpotCache: createPopularSpotCache(connections.database, external.clock),
+  };
 }

@@ -59,6 +59,6 @@ describe('Home', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Unfollow St. Peter-Ording' }));
 
-    await waitFor(() => expect(screen.queryByText('Locked')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Locked')).not.toBeOnTheScreen());
   });
 });
