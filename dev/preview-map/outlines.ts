@@ -64,6 +64,6 @@ export function getVisibleRings(bounds: MapBounds): { land: Ring[]; lakes: Ring[
   const isDetailed = getLongitudeSpanDeg(bounds) < MAX_DETAILED_SPAN_DEG;
   return {
     land: selectVisibleRings(isDetailed ? detailedCountries : coarseCountries, bounds),
-    lakes: isDetailed ? selectVisibleRings(lakeOutlines, bounds) : [],
+    lakes: selectVisibleRings(lakeOutlines, bounds),
   };
 }

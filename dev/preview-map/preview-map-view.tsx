@@ -73,7 +73,7 @@ export function PreviewMapView({
           <MarkerLayer {...layerProps} size={size} projection={createProjection(camera, size)} />
         </View>
       </GestureDetector>
-      <View style={styles.footer}>
+      <View style={styles.zoomButtons}>
         {ZOOM_BUTTONS.map(({ label, icon, factor }) => (
           <IconButton
             key={label}
@@ -86,23 +86,16 @@ export function PreviewMapView({
             style={styles.zoomButton}
           />
         ))}
-        <Text variant="note" color="textSecondary" allowFontScaling={false} style={styles.credit}>
-          © OpenStreetMap
-        </Text>
       </View>
+      <Text variant="note" color="textSecondary" allowFontScaling={false} style={styles.credit}>
+        © OpenStreetMap
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    position: 'absolute',
-    left: SPACING.lg,
-    bottom: SPACING.lg,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING.md,
-  },
+  zoomButtons: { position: 'absolute', top: SPACING.lg, left: SPACING.lg, gap: SPACING.md },
   zoomButton: { width: 32, height: 32 },
-  credit: { marginBottom: -SPACING.lg, fontSize: 9 },
+  credit: { position: 'absolute', bottom: 0, left: SPACING.lg, fontSize: 9 },
 });

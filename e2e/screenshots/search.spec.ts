@@ -10,9 +10,9 @@ test('search results and Add spot', async ({ page, device, t, captureScreen }) =
   await expect(page.getByRole('button', { name: /^Walchensee/ })).toBeHidden();
   await captureScreen('search-results');
 
-  await page.getByRole('searchbox').fill('Fehmarn');
-  await expect(page.getByTestId('map-marker-Gold')).toBeVisible();
-  await captureScreen('search-results-coast', { isFullLength: true });
+  await page.getByRole('searchbox').fill('Sardegna');
+  await expect(page.getByTestId('map-marker-Porto Pollo')).toBeVisible();
+  await captureScreen('search-results-coast');
 
   await page.getByRole('searchbox').fill('Atlantis');
   await expect(page.getByText(t('search.empty.text.title'))).toBeVisible();
@@ -32,7 +32,7 @@ test('search in a map area', async ({ page, device, t, captureScreen }) => {
   await captureScreen('search-location-denied');
 
   await page.getByRole('button', { name: t('search.area.action') }).click();
-  await expect(page.getByRole('button', { name: t('search.showAll') })).toBeVisible();
+  await expect(page.getByRole('button', { name: t('search.area.reset') })).toBeVisible();
   await captureScreen('search-area');
 });
 

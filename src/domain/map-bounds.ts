@@ -16,7 +16,7 @@ const MIN_FITTED_SPAN_DEG = 0.2;
 /** Leaves room for the markers at the edges. */
 const FITTED_SPAN_FACTOR = 1.5;
 
-export const EUROPE_BOUNDS: MapBounds = { south: 35, west: -10, north: 59, east: 30 };
+export const EUROPE_BOUNDS: MapBounds = { south: 33, west: -10, north: 61, east: 34 };
 
 function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);

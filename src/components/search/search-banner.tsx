@@ -35,7 +35,7 @@ export function SearchBanner({ criteria, resultCount }: SearchBannerProps): Reac
       tone="info"
       icon={MapIcon}
       title={t('search.area.count', { count: resultCount })}
-      action={{ label: t('search.showAll'), onPress: criteria.clearCriteria }}
+      action={{ label: t('search.area.reset'), onPress: criteria.clearCriteria }}
     />
   );
 }

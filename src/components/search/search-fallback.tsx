@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryErrorState } from '@/components/ui/query-error-state';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { useAppServices } from '@/hooks/use-app-services';
 
 import type { SearchCriteria } from './use-search-criteria';
 
@@ -18,8 +17,8 @@ interface SearchFallbackProps {
 /** Shown while there are no rows: loading, failed or without a match. */
 export function SearchFallback({ results, criteria }: SearchFallbackProps): ReactNode {
   const { t } = useTranslation();
-  // Under a map, a scene would push the next step off the screen.
-  const scene = useAppServices().MapView ? null : undefined;
+  // An area search keeps its map, under which a scene would push the next step off the screen.
+  const scene = criteria.area ? null : undefined;
   const searchType = criteria.area ? 'area' : 'text';
 
   if (results.isError) return <QueryErrorState query={results} scene={scene} />;

@@ -20,6 +20,7 @@ const WINDOW_HEIGHT_SHARE = 0.28;
 
 interface SearchMapProps {
   spots: Spot[];
+  isLoading: boolean;
   criteria: SearchCriteria;
   onSelect: (spot: Spot) => void;
   /** Notices under the map. */
@@ -30,11 +31,18 @@ function createMarker({ id, name, lat, lon, status }: Spot): MapMarker {
   return { id, label: name, lat, lon, kind: status === 'catalogue' ? 'catalogue' : 'ready' };
 }
 
-export function SearchMap({ spots, criteria, onSelect, children }: SearchMapProps): ReactNode {
+export function SearchMap({
+  spots,
+  isLoading,
+  criteria,
+  onSelect,
+  children,
+}: SearchMapProps): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useAppServices();
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isUnused = spots.length === 0 && !isLoading && !criteria.area;
   const bounds = criteria.area ?? getEnclosingBounds(criteria.query ? spots : []) ?? EUROPE_BOUNDS;
   const fitKey = JSON.stringify([bounds, criteria.areaVersion]);
   const [movedView, setMovedView] = useState<{ fitKey: string; area: MapBounds } | null>(null);
@@ -47,7 +55,7 @@ export function SearchMap({ spots, criteria, onSelect, children }: SearchMapProp
   }
 
   return (
-    <View style={isKeyboardVisible ? styles.collapsed : styles.expanded}>
+    <View style={isKeyboardVisible || isUnused ? styles.collapsed : styles.expanded}>
       <MapCard
         height={height}
         bounds={bounds}
@@ -79,7 +87,7 @@ export function SearchMap({ spots, criteria, onSelect, children }: SearchMapProp
 
 const styles = StyleSheet.create({
   expanded: { gap: SPACING.xl, marginBottom: SPACING.xl },
-  // The results need the room above the keyboard. The map stays mounted and keeps its size.
+  // Gives the room to the list. The map stays mounted, because loading it again is slow.
   collapsed: { height: 0, overflow: 'hidden' },
   areaButton: { borderRadius: RADII.capsule },
 });

@@ -84,7 +84,12 @@ export function SearchScreen(): ReactNode {
             </CardSegment>
           )}
           ListHeaderComponent={
-            <SearchMap spots={spots} criteria={criteria} onSelect={selectSpot}>
+            <SearchMap
+              spots={spots}
+              isLoading={results.isPending}
+              criteria={criteria}
+              onSelect={selectSpot}
+            >
               <SearchBanner
                 criteria={criteria}
                 resultCount={results.isPlaceholderData ? 0 : spots.length}

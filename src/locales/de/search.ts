@@ -3,14 +3,15 @@ import type { search as english } from '../en/search';
 export const search: typeof english = {
   label: 'Spots suchen',
   placeholder: 'Spot, See, Insel oder Land',
-  following: '{{region}} · Du folgst',
+  following: '{{region}} · Gefolgt',
   statuses: { ready: 'Bereit', learning: 'Lernt', estimating: 'Schätzung', catalogue: 'Katalog' },
   showAll: 'Alle Spots zeigen',
   locate: 'Meinen Standort verwenden',
   area: {
     action: 'Hier suchen',
-    count_one: '{{count}} Spot in diesem Gebiet',
-    count_other: '{{count}} Spots in diesem Gebiet',
+    reset: 'Alle zeigen',
+    count_one: '{{count}} Spot im Gebiet',
+    count_other: '{{count}} Spots im Gebiet',
   },
   location: {
     denied: {

@@ -12,6 +12,7 @@ export const search = {
   locate: 'Use my location',
   area: {
     action: 'Search this area',
+    reset: 'Show all',
     count_one: '{{count}} spot in this area',
     count_other: '{{count}} spots in this area',
   },
