@@ -87,8 +87,7 @@ const styles = StyleSheet.create({
   warning: {
     ...getCircleStyle(18),
     position: 'absolute',
-    top: -11,
-    right: -6,
+    top: -13,
     borderWidth: SIZES.outline,
   },
 });

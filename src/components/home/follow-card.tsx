@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
     paddingLeft: SPACING.sm,
-    paddingBottom: SPACING.xxs,
+    paddingBottom: SPACING.xs,
   },
   name: { flexShrink: 1 },
   occupancy: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

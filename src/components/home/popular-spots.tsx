@@ -9,7 +9,7 @@ import { SpotFollowRow } from './spot-follow-row';
 
 export function PopularSpots(): ReactNode {
   const { t } = useTranslation();
-  const { data: spots = [] } = useSpotSearch({ status: 'ready', sort: 'popular', limit: 5 });
+  const { data: spots = [] } = useSpotSearch({ status: 'ready', sort: 'popular', limit: 4 });
   if (spots.length === 0) return null;
 
   return (

@@ -5,7 +5,7 @@ export const home: typeof english = {
   follow: '{{name}} folgen',
   unfollow: '{{name}} nicht mehr folgen',
   search: 'Suchen',
-  recommend: 'Empfehlen',
+  recommend: 'Tipps',
   empty: {
     title: 'Folge deinem ersten Spot',
     message:
