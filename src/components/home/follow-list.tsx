@@ -12,8 +12,13 @@ import { LockedFollows } from './locked-follows';
 /** Bounds the background requests and the storage of a Pro user with many follows. */
 const MAX_PREFETCH_COUNT = 10;
 
-export function FollowList({ followList }: { followList: ApiSchemas['FollowList'] }): ReactNode {
-  const isOnline = useIsOnline();
+interface FollowListProps {
+  followList: ApiSchemas['FollowList'];
+  hasUpdateFailed: boolean;
+}
+
+export function FollowList({ followList, hasUpdateFailed }: FollowListProps): ReactNode {
+  const isLive = useIsOnline() && !hasUpdateFailed;
   const activeFollows = followList.follows.filter(({ isLocked }) => !isLocked);
   const spotIds = activeFollows.map(({ spotId }) => spotId);
   useLiveCheckInCounts(spotIds);
@@ -25,7 +30,7 @@ export function FollowList({ followList }: { followList: ApiSchemas['FollowList'
         <FollowCard
           key={follow.spotId}
           follow={follow}
-          checkInCount={isOnline ? follow.checkInCount : null}
+          checkInCount={isLive ? follow.checkInCount : null}
         />
       ))}
       <LockedFollows follows={followList.follows.filter(({ isLocked }) => isLocked)} />

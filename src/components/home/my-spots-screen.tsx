@@ -44,7 +44,11 @@ export function MySpotsScreen(): ReactNode {
       onRefresh={() => query.refetch()}
     >
       <OutlookCard outlook={outlook} query={query} />
-      {outlook.kind === 'empty' ? <PopularSpots /> : <FollowList followList={query.data} />}
+      {outlook.kind === 'empty' ? (
+        <PopularSpots />
+      ) : (
+        <FollowList followList={query.data} hasUpdateFailed={query.isError} />
+      )}
     </SceneScreen>
   );
 }

@@ -21,7 +21,7 @@ export const home: typeof english = {
     tag: 'Nächste 7 Tage',
     title: 'Keine Session in Sicht',
     message: 'An keinem deiner Spots steht ein sicheres Fenster an. Vielleicht weht es woanders.',
-    action: 'Wind in der Nähe finden',
+    action: 'Wind finden',
   },
   pending: {
     title: 'Wir schätzen den Wind',
