@@ -87,12 +87,9 @@ export function createQueryPersister({
 
   function restoreEntry({ queryKey, data, updatedAtMs, ownerId }: Entry): void {
     const policy = ownerId === null ? CACHE_POLICIES.persisted : CACHE_POLICIES.persistedUser;
-    queryClient.getQueryCache().build(queryClient, {
-      ...policy,
-      queryKey,
-      initialData: data,
-      initialDataUpdatedAt: updatedAtMs,
-    });
+    // Not `initialData`, to which a reset would return.
+    queryClient.getQueryCache().build(queryClient, { ...policy, queryKey });
+    queryClient.setQueryData(queryKey, data, { updatedAt: updatedAtMs });
   }
 
   async function restoreQueries(nowMs: number): Promise<void> {
