@@ -32,6 +32,7 @@ function createProject(platform) {
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^ws$': require.resolve('ws'),
     },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -4,7 +4,7 @@ import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-nativ
 import { renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
-import { RootStack } from '@/components/app/root-stack';
+import { SettingsThemeProvider } from '@/components/app/settings-theme-provider';
 import type { Settings } from '@/domain/settings';
 import { AppServicesContext } from '@/hooks/use-app-services';
 import type { AppServices } from '@/services/app-services';
@@ -72,7 +72,7 @@ export async function installApp({ settings, login, services, routes = {} }: Ins
     );
     // renderRouter installs fake timers, under which no request completes.
     jest.useRealTimers();
-    await waitFor(() => screen.UNSAFE_getByType(RootStack));
+    await waitFor(() => screen.UNSAFE_getByType(SettingsThemeProvider));
   }
 
   return {

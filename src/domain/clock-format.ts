@@ -1,4 +1,4 @@
-import { getLocalTime, getUtcOffsetMinutes } from './local-time';
+import { getLocalDate, getLocalTime, getUtcOffsetMinutes } from './local-time';
 import type { Instant } from './time';
 
 export interface ClockOptions {
@@ -34,7 +34,8 @@ export function formatClockTime(instant: Instant, options: ClockOptions): string
 export function formatClockRange(start: Instant, end: Instant, options: ClockOptions): string {
   const startParts = getClockParts(start, options);
   const endParts = getClockParts(end, options);
-  const startSuffix = startParts.suffix === endParts.suffix ? '' : startParts.suffix;
+  const isSameDate = getLocalDate(start, options.timeZone) === getLocalDate(end, options.timeZone);
+  const startSuffix = isSameDate && startParts.suffix === endParts.suffix ? '' : startParts.suffix;
   const endDigits = endParts.digits.replace(/^00(?=$|:00)/, '24');
   return `${startParts.digits}${startSuffix}–${endDigits}${endParts.suffix}`;
 }

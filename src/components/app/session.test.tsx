@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { Button } from '@/components/ui/button';
+import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+
+import { installApp, renderApp } from '../../../test/render-app';
+import { completeSignIn } from '../../../test/sign-in';
+
+async function pressGuardedButton(login?: 'rider') {
+  const runAction = jest.fn();
+  function GuardedScreen() {
+    const requireSignIn = useRequireSignIn();
+    return <Button label="Post" onPress={() => requireSignIn('chat', runAction)} />;
+  }
+  await renderApp({ route: '/guarded', login, routes: { guarded: GuardedScreen } });
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  return runAction;
+}
+
+it('runs a signed-in user’s action at once', async () => {
+  const runAction = await pressGuardedButton('rider');
+
+  expect(runAction).toHaveBeenCalledTimes(1);
+});
+
+it('runs a guest’s action once after sign-in', async () => {
+  const runAction = await pressGuardedButton();
+
+  await completeSignIn();
+
+  await waitFor(() => expect(runAction.mock.calls).toMatchObject([[{ displayName: 'Nina' }]]));
+});
+
+it('drops a guest’s action when sign-in is cancelled', async () => {
+  const runAction = await pressGuardedButton();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  await screen.findByRole('button', { name: 'Post' });
+  expect(runAction).not.toHaveBeenCalled();
+});
+
+it('deletes the token and opens sign-in after a 401', async () => {
+  const { state, services, launchApp } = await installApp({ login: 'rider' });
+  state.userIdsByToken.clear();
+
+  await launchApp();
+
+  expect(await screen.findByText('Sign in again')).toBeOnTheScreen();
+  expect(await services.tokenStorage.readToken()).toBeNull();
+});
+
+it('opens sign-in at launch when the token is missing', async () => {
+  const { services, launchApp } = await installApp({ login: 'rider' });
+  await services.tokenStorage.deleteToken();
+
+  await launchApp();
+
+  expect(await screen.findByText('Sign in again')).toBeOnTheScreen();
+});
