@@ -25,11 +25,25 @@ function buildHourlyWind(dirDeg: number, windsKt: number[]) {
   return { windKt: 5, gustKt: 7, dirDeg, periods };
 }
 
-const THERMAL_WIND = buildHourlyWind(200, [4, 5, 5, 4, 3, 6, 11, 17, 20, 21, 19, 13, 9, 6, 5, 4]);
+const THERMAL_WIND = buildHourlyWind(200, [8, 9, 9, 7, 5, 7, 11, 15, 18, 19, 17, 12, 9, 6, 5, 4]);
 const FRONT_WIND = buildHourlyWind(
   235,
   [8, 9, 11, 14, 17, 19, 20, 24, 27, 22, 11, 13, 14, 10, 8, 8],
 );
+
+const LEARNED_METHOD: Partial<SpotForecast> = {
+  variantId: 'linear',
+  modelMix: { d2: 0.46, arome: 0.28, ifs: 0.18, gfs: 0.08 },
+  modelNames: { d2: 'ICON-D2', arome: 'AROME', ifs: 'ECMWF IFS', gfs: 'GFS' },
+  learning: {
+    reportCount: 120,
+    requiredReportCount: 20,
+    stationHourCount: 0,
+    meanCorrectionKt: 2,
+    peakCorrectionKt: 6.4,
+    accuracy: { maeKt: 2.4, blendMaeKt: 3.8 },
+  },
+};
 
 function overrideForecast(page: Page, overrides: Partial<SpotForecast>) {
   return page.route(FORECAST_URL, async (route) => {
@@ -38,22 +52,21 @@ function overrideForecast(page: Page, overrides: Partial<SpotForecast>) {
   });
 }
 
-test('forecast at a lake', async ({ page, server, device, t, captureScreen }) => {
+test('forecast at a lake', async ({ page, server, device, captureScreen }) => {
   const spot = await server.setWeather('torbole', THERMAL_WIND);
+  await overrideForecast(page, LEARNED_METHOD);
   await device.followSpots('torbole');
   await device.openApp(`/spot/${spot.id}`, { bodyWeightKg: 75 });
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen('forecast');
   await captureScreen('forecast-full', { isFullLength: true });
 
-  await page
-    .getByRole('button', { name: t('forecast.chart.nextDay') })
-    .evaluate((button) => button.scrollIntoView());
+  await page.getByRole('slider').evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
   await captureScreen('forecast-chart');
 });
 
 test('forecast with a warning and a tide', async ({ page, server, device, captureScreen }) => {
-  const spot = await server.setWeather('st-peter-ording', FRONT_WIND);
+  const spot = await server.setWeather('cuxhaven-sahlenburg', FRONT_WIND);
   await device.openApp(`/spot/${spot.id}`, { sport: 'kitesurf', bodyWeightKg: 75 });
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen('forecast-tide', { isFullLength: true });

@@ -35,7 +35,8 @@ export function ForecastFallback({ query }: { query: UseQueryResult<SpotForecast
     );
   }
 
-  if (forecast?.updatedAt) {
+  // An expired forecast is not announced while its replacement is still loading.
+  if (forecast?.updatedAt && (query.isError || !query.isFetching)) {
     return (
       <SceneScreen {...screenProps} scene={{ ...NIGHT_SCENE, waterType }}>
         <ErrorState
@@ -51,7 +52,11 @@ export function ForecastFallback({ query }: { query: UseQueryResult<SpotForecast
 
   return (
     <SceneScreen {...screenProps} scene={{ ...CALM_SCENE, waterType }}>
-      {forecast ? <FirstForecastState spot={forecast.spot} /> : <ForecastSkeleton />}
+      {forecast?.updatedAt === null ? (
+        <FirstForecastState spot={forecast.spot} />
+      ) : (
+        <ForecastSkeleton />
+      )}
     </SceneScreen>
   );
 }

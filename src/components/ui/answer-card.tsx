@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { Card, PressableCard } from './card';
 import { GradeDots, ON_GRADE_COLORS } from './grade-badge';
 import { Icon } from './icon';
+import { RangeText } from './range-text';
 import { Text } from './text';
 
 export type Answer = Grade | 'noWindow' | 'unsafe';
@@ -45,9 +46,7 @@ export function AnswerCard({
       <View style={styles.body}>
         <View style={styles.headline}>
           <View style={styles.texts}>
-            <Text role="heading" variant="display">
-              {title}
-            </Text>
+            <RangeText role="heading" variant="display" text={title} />
             {message ? <Text color="textSecondary">{message}</Text> : null}
           </View>
           {onPress && <Icon icon={ChevronRight} color="textSecondary" />}

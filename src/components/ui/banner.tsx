@@ -10,6 +10,7 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
+import { RangeText } from './range-text';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { TextLink } from './text-link';
@@ -95,9 +96,7 @@ export function Banner({
           role={isWarning ? 'alert' : 'status'}
           style={[styles.texts, !isWarning && styles.inlineTexts]}
         >
-          <Text variant="strong" color={toneStyle.text} style={styles.text}>
-            {title}
-          </Text>
+          <RangeText variant="strong" color={toneStyle.text} text={title} />
           {detail !== undefined && (
             <Text variant="note" color={toneStyle.text} style={styles.text}>
               {detail}
@@ -117,8 +116,8 @@ const styles = StyleSheet.create({
     borderWidth: SIZES.outline,
     overflow: 'hidden',
   },
-  icon: { width: 40, alignItems: 'center', justifyContent: 'center' },
-  warningIcon: { width: SIZES.touchTarget, marginRight: SPACING.xl },
+  icon: { width: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  warningIcon: { marginRight: SPACING.xl },
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -127,7 +126,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     paddingRight: SPACING.xl,
   },
-  texts: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
+  texts: { flexGrow: 1, flexBasis: 116, paddingVertical: SPACING.md },
   inlineTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

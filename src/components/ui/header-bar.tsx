@@ -6,12 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Column } from './column';
 import { IconButton } from './icon-button';
 import { Text } from './text';
+
+/** A longer title does not fit on one line between two buttons. */
+const MAX_TITLE_LENGTH = 16;
+
+function getCompactVariant(title: string): TextVariant {
+  return title.length > MAX_TITLE_LENGTH ? 'heading' : 'title';
+}
 
 export interface HeaderBarProps {
   title?: string;
@@ -43,7 +50,11 @@ export function HeaderBar({
       {onBack && <IconButton icon={ArrowLeft} label={t('common.actions.back')} onPress={onBack} />}
       <View style={styles.content}>
         {title !== undefined && (
-          <Text role="heading" variant={onBack ? 'title' : 'display'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={onBack ? getCompactVariant(title) : 'display'}
+            numberOfLines={2}
+          >
             {title}
           </Text>
         )}

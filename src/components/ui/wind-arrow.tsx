@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-
-import { Icon } from './icon';
+import { useTheme } from '@/hooks/use-theme';
 
 interface WindArrowProps {
   /** The direction that the wind comes from. The arrow points downwind. */
@@ -13,10 +12,12 @@ interface WindArrowProps {
   color?: ColorName;
 }
 
-export function WindArrow({ dirDeg, size = 16, color }: WindArrowProps): ReactNode {
+export function WindArrow({ dirDeg, size = 18, color = 'text' }: WindArrowProps): ReactNode {
+  const { colors } = useTheme();
+
   return (
-    <View style={{ transform: [{ rotate: `${(dirDeg + 180) % 360}deg` }] }}>
-      <Icon icon={Navigation2} size={size} color={color} isFilled />
+    <View aria-hidden style={{ transform: [{ rotate: `${(dirDeg + 180) % 360}deg` }] }}>
+      <Navigation2 size={size} fill={colors[color]} strokeWidth={0} />
     </View>
   );
 }

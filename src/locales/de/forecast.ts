@@ -146,7 +146,7 @@ export const forecast: typeof englishForecast = {
   credits: {
     disclaimerTitle: 'Eine Prognose ist keine Garantie.',
     disclaimer: 'Sie ersetzt weder amtliche Warnungen noch deinen eigenen Blick aufs Wasser.',
-    updated: 'Zuletzt {{age}} aktualisiert.',
+    updated: 'Stand der Prognose: {{age}}.',
     aiSummary: 'Die Zusammenfassung hat eine KI geschrieben.',
     weather: 'Wetterdaten: {{name}} (angepasst)',
     tide: 'Gezeiten: {{credit}} ({{license}}), nicht zur Navigation.',

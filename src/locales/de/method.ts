@@ -2,7 +2,7 @@ import type { method as english } from '../en/method';
 
 export const method: typeof english = {
   title: 'So entsteht diese Prognose',
-  percent: '{{percent}} %',
+  percent: '{{percent}}\u00A0%',
   variants: {
     prior: {
       name: 'Start-Mix',
@@ -31,7 +31,10 @@ export const method: typeof english = {
     '{{reportCount}} von {{requiredReportCount}} Windmeldungen bis zum Ende der Schätzphase',
   mix: {
     title: 'Modell-Mix',
-    equal: 'Alle Modelle zählen gleich, bis Meldungen zeigen, auf welche Verlass ist.',
+    equalCount_one: 'Ein Wettermodell',
+    equalCount_other: '{{count}} Wettermodelle, gleich gewichtet',
+    equal: '{{names}}. Meldungen und Bewertungen zeigen, auf welche hier Verlass ist.',
+    others: '{{modelCount}} weitere',
   },
   correction: {
     title: 'Korrektur',
@@ -47,10 +50,10 @@ export const method: typeof english = {
   },
   shelter: {
     title: 'Abdeckung nach Richtung',
-    keeps: 'Aus {{direction}} bleiben {{percent}} %',
+    keeps: 'Aus {{direction}} bleiben {{percent}}\u00A0%',
     open: 'Der Spot ist nach allen Seiten offen.',
     mostSheltered:
-      'Am stärksten abgedeckt ist {{direction}}: Dort kommen {{percent}} % des Winds an.',
+      'Am stärksten abgedeckt ist {{direction}}: Dort kommen {{percent}}\u00A0% des Winds an.',
     withLandCover:
       'Je länger ein Keil, desto mehr Wind kommt an Bergen, Wald und Häusern vorbei. Die blaue Hälfte ist das Wasser.',
     withoutLandCover:

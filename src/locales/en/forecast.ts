@@ -103,7 +103,7 @@ export const forecast = {
     reportedRange: 'Riders say it is usable {{range}}.',
     station: 'Heights above chart datum ({{datum}}) at {{name}}.',
     noFit: 'The tide doesn’t suit this window',
-    partialFit: 'The tide suits only part of it',
+    partialFit: 'The tide cuts this window short',
   },
   days: {
     title_one: 'Last forecast day',

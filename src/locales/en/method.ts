@@ -26,7 +26,10 @@ export const method = {
   progress: '{{reportCount}} of {{requiredReportCount}} wind reports to get past the estimate',
   mix: {
     title: 'Model mix',
-    equal: 'All models count the same until reports show which to trust.',
+    equalCount_one: 'One weather model',
+    equalCount_other: '{{count}} weather models, weighted equally',
+    equal: '{{names}}. Reports and ratings show which to trust here.',
+    others: '{{modelCount}} other models',
   },
   correction: {
     title: 'Correction',

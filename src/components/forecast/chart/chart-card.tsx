@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
+import { useNowMs } from '@/hooks/use-now-ms';
 import { useSettings } from '@/hooks/use-settings';
 
 import type { DayForecast } from '../day-forecast';
@@ -13,6 +14,7 @@ import { ChartSlider } from './chart-slider';
 import { CursorReadout } from './cursor-readout';
 import { createCursorStore } from './cursor-store';
 import { ScrubArea } from './scrub-area';
+import { WindCallouts } from './wind-callouts';
 import { WindCursor } from './wind-cursor';
 import { WindLabels } from './wind-labels';
 import { WindPlot } from './wind-plot';
@@ -26,7 +28,8 @@ export function ChartCard({
 }): ReactNode {
   const { windUnit } = useSettings();
   const width = useCardWidth();
-  const [cursorStore] = useState(() => createCursorStore(day));
+  const nowMs = useNowMs();
+  const [cursorStore] = useState(() => createCursorStore(day, nowMs));
   const layout = buildChartLayout(forecast, day, { width, windUnit });
   const cursorProps = { layout, cursorStore };
 
@@ -38,6 +41,7 @@ export function ChartCard({
           <WindPlot layout={layout} />
           <WindLabels layout={layout} />
           <WindCursor {...cursorProps} />
+          <WindCallouts layout={layout} />
         </ScrubArea>
         <ChartLegend sport={forecast.sport} hasTerrainEffect={layout.hasTerrainEffect} />
       </ChartSlider>

@@ -10,6 +10,10 @@ import type { SpotForecast } from '../forecast-types';
 export const PLOT_LEFT = 38;
 const PLOT_RIGHT_MARGIN = 19;
 
+/** Gusts above this speed are drawn in the warning colour, with a callout over their peak. */
+export const STRONG_GUST_KT = 30;
+const CALLOUT_HEADROOM_FACTOR = 1.1;
+
 /** Vertical positions in the wind chart, from its top. Rows of text give their centre. */
 export const CHART_ROWS = {
   windowLabels: 8,
@@ -40,10 +44,9 @@ export function buildChartLayout(
   { width, windUnit }: { width: number; windUnit: WindUnit },
 ): ChartLayout {
   const hours = day.slots.flatMap(({ hour }) => hour ?? []);
-  const { topKt, ticksKt } = buildWindAxis(
-    Math.max(0, ...hours.map(({ gustKt }) => gustKt)),
-    windUnit,
-  );
+  const peakKt = Math.max(0, ...hours.map(({ gustKt }) => gustKt));
+  const requiredKt = peakKt > STRONG_GUST_KT ? CALLOUT_HEADROOM_FACTOR * peakKt : peakKt;
+  const { topKt, ticksKt } = buildWindAxis(requiredKt, windUnit);
   const plotRight = width - PLOT_RIGHT_MARGIN;
 
   return {

@@ -16,13 +16,14 @@ export function CursorReadout(cursorProps: CursorProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatWindValue, windUnitLabel } = useFormatters();
+  const isLargeText = useIsLargeText();
   const slot = useCursorSlot(cursorProps);
   const { time, status, temperature, tide } = useSlotTexts(slot, cursorProps.layout.timeZone);
   const { hour } = slot;
 
   return (
     <View style={[styles.readout, { backgroundColor: colors.inset }]}>
-      <View style={styles.line}>
+      <View style={[styles.line, isLargeText && styles.wrapped]}>
         <ReadoutCell label={t('forecast.chart.windAt', { time })} width="34%">
           <MetricValue
             value={hour ? formatWindValue(hour.adjWindKt) : null}
@@ -40,7 +41,7 @@ export function CursorReadout(cursorProps: CursorProps): ReactNode {
           <MetricValue value={temperature} />
         </ReadoutCell>
       </View>
-      <View style={styles.line}>
+      <View style={[styles.line, styles.wrapped]}>
         <Text variant="note" color="textSecondary" style={styles.status}>
           {status}
         </Text>
@@ -80,10 +81,10 @@ const styles = StyleSheet.create({
   },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: SPACING.xs,
   },
+  wrapped: { flexWrap: 'wrap' },
   cell: { gap: SPACING.xxs },
   status: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { HOUR_MS } from '@/domain/time';
+import { getEpochMs, HOUR_MS } from '@/domain/time';
 import type { TimeAxis } from '@/domain/time-axis';
 import { playSelectionHaptic } from '@/services/haptics';
 
@@ -15,8 +15,12 @@ export interface CursorProps {
   cursorStore: CursorStore;
 }
 
-export function createCursorStore(day: DayForecast): CursorStore {
-  return createStore(() => findPeakSlot(day)?.timeMs ?? day.axis.startMs);
+/** Starts on the day's peak, or on the current hour when no window of today is still to come. */
+export function createCursorStore(day: DayForecast, nowMs: number): CursorStore {
+  const isWindowUpcoming = day.featuredWindow && getEpochMs(day.featuredWindow.start) > nowMs;
+  const currentSlot = day.slots.find(({ timeMs }) => timeMs <= nowMs && nowMs < timeMs + HOUR_MS);
+  const initialSlot = currentSlot && !isWindowUpcoming ? currentSlot : findPeakSlot(day);
+  return createStore(() => initialSlot?.timeMs ?? day.axis.startMs);
 }
 
 function snapToAxis(timeMs: number, { startMs, endMs }: TimeAxis): number {

@@ -12,9 +12,11 @@ import { useCursorSlot, type CursorProps } from './cursor-store';
 import { getCenteredStyle, PlotLabel } from './plot-label';
 
 const HANDLE_BOX = { width: 48, height: 22 };
+const HANDLE_CLEARANCE = 36;
 const VALUE_DOT_BOX = { width: 14, height: 14 };
 const GUST_DOT_BOX = { width: 8, height: 8 };
 
+/** Also draws the hour labels, because it hides those that its handle would partly cover. */
 export function WindCursor(cursorProps: CursorProps): ReactNode {
   const { colors } = useTheme();
   const { is24Hour } = useAppLocale();
@@ -24,9 +26,20 @@ export function WindCursor(cursorProps: CursorProps): ReactNode {
   const x = layout.getX(timeMs);
   const handleX = clampLabelX(x, HANDLE_BOX.width, layout);
   const formatHandleTime = is24Hour ? formatTimeOfDay : formatHourOfDay;
+  const visibleTicksMs = layout.day.axis.ticksMs.filter(
+    (tickMs) => Math.abs(layout.getX(tickMs) - handleX) > HANDLE_CLEARANCE,
+  );
 
   return (
     <>
+      {visibleTicksMs.map((tickMs) => (
+        <PlotLabel
+          key={tickMs}
+          x={layout.getX(tickMs)}
+          y={CHART_ROWS.hours}
+          text={formatHourOfDay(tickMs, layout.timeZone)}
+        />
+      ))}
       <CursorLine
         x={x}
         top={CHART_ROWS.windowLabels + WINDOW_LABEL_HEIGHT}

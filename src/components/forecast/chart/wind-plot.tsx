@@ -5,11 +5,14 @@ import { SIZES } from '@/constants/theme';
 import { getEpochMs } from '@/domain/time';
 import { useTheme } from '@/hooks/use-theme';
 
-import { buildSeriesPaths, CHART_ROWS, type ChartLayout, type SeriesPaths } from './chart-layout';
+import {
+  buildSeriesPaths,
+  CHART_ROWS,
+  STRONG_GUST_KT,
+  type ChartLayout,
+  type SeriesPaths,
+} from './chart-layout';
 import { ClippedArea, LevelLine } from './plot-shapes';
-
-/** Gusts above this speed are drawn in the warning colour. */
-export const STRONG_GUST_KT = 30;
 
 function buildWindPaths(
   { day, getX, getY }: ChartLayout,
@@ -35,6 +38,13 @@ export function WindPlot({ layout }: { layout: ChartLayout }): ReactNode {
       {ticksKt.map((tickKt) => (
         <LevelLine key={tickKt} layout={layout} y={getY(tickKt)} color={colors.separator} />
       ))}
+      <Path d={gusts.linePath} stroke={colors.gust} strokeWidth={1.5} strokeLinecap="round" />
+      <ClippedArea
+        path={gusts.areaPath}
+        fill={colors.warning}
+        stroke={colors.warning}
+        clip={{ x: 0, y: 0, width, height: getY(STRONG_GUST_KT) }}
+      />
       <Path d={wind.areaPath} fill={colors.windArea} />
       {day.windows.map(({ start, end, grade, isSafe }) => {
         const x = getX(getEpochMs(start));
@@ -53,13 +63,6 @@ export function WindPlot({ layout }: { layout: ChartLayout }): ReactNode {
           </G>
         );
       })}
-      <Path d={gusts.linePath} stroke={colors.gust} strokeWidth={1.5} strokeLinecap="round" />
-      <ClippedArea
-        path={gusts.areaPath}
-        fill={colors.warning}
-        stroke={colors.warning}
-        clip={{ x: 0, y: 0, width, height: getY(STRONG_GUST_KT) }}
-      />
       {hasTerrainEffect && (
         <Path
           d={buildWindPaths(layout, 'windKt').linePath}
@@ -69,6 +72,9 @@ export function WindPlot({ layout }: { layout: ChartLayout }): ReactNode {
         />
       )}
       <Path d={wind.linePath} stroke={colors.wind} strokeWidth={3} strokeLinecap="round" />
+      <G opacity={0.5}>
+        <LevelLine layout={layout} y={getY(thresholdKt)} color={colors.card} strokeWidth={3} />
+      </G>
       <LevelLine layout={layout} y={getY(thresholdKt)} color={colors.text} />
       <LevelLine
         layout={layout}

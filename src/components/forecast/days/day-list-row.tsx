@@ -1,9 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
-import Contrast from 'lucide-react-native/icons/contrast';
 import Sun from 'lucide-react-native/icons/sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -12,7 +10,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -29,11 +27,7 @@ const SKY_GLYPHS = {
   thunderstorm: CloudLightning,
 };
 
-const CONFIDENCE_GLYPHS = {
-  high: { icon: Circle, isFilled: true },
-  medium: { icon: Contrast },
-  low: { icon: Circle },
-};
+const CONFIDENCE_FILL_WIDTHS = { high: '100%', medium: '50%', low: 0 } as const;
 
 interface DayListRowProps {
   day: DayForecast;
@@ -93,25 +87,34 @@ export function DayListRow({
         </Text>
       </View>
       <WindowStrip axis={day.axis} windows={day.windows} />
-      <View style={styles.line}>
-        <Text variant="note" color="textSecondary" style={styles.text}>
-          {texts.wind}
-        </Text>
+      <View style={styles.footer}>
+        <View style={styles.notes}>
+          <Text variant="note" color="textSecondary" style={styles.text}>
+            {texts.wind}
+          </Text>
+          {texts.warnings !== '' && (
+            <View style={styles.group}>
+              <Icon icon={TriangleAlert} size={14} color="warning" />
+              <Text variant="noteStrong" color="warning" style={styles.text}>
+                {texts.warnings}
+              </Text>
+            </View>
+          )}
+        </View>
         <View style={styles.group}>
-          <Icon size={14} color="textSecondary" {...CONFIDENCE_GLYPHS[day.confidence]} />
+          <View style={[styles.confidenceDot, { borderColor: colors.textSecondary }]}>
+            <View
+              style={{
+                width: CONFIDENCE_FILL_WIDTHS[day.confidence],
+                backgroundColor: colors.textSecondary,
+              }}
+            />
+          </View>
           <Text variant="note" color="textSecondary">
             {t(`forecast.confidence.${day.confidence}`)}
           </Text>
         </View>
       </View>
-      {texts.warnings !== '' && (
-        <View style={styles.group}>
-          <Icon icon={TriangleAlert} size={14} color="warning" />
-          <Text variant="noteStrong" color="warning" style={styles.text}>
-            {texts.warnings}
-          </Text>
-        </View>
-      )}
     </Pressable>
   );
 }
@@ -126,7 +129,17 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  group: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  notes: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  confidenceDot: {
+    width: 12,
+    height: 12,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderWidth: SIZES.outline,
+    borderRadius: RADII.capsule,
+  },
+  group: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   dayName: { minWidth: 90 },
   text: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { useSettings } from '@/hooks/use-settings';
 import type { SpotForecast } from '../forecast-types';
 import { BarRow, MethodBlock } from './method-block';
 
+const MAX_MODEL_ROW_COUNT = 6;
 /** A smaller correction disappears when speeds are rounded. */
 const MIN_VISIBLE_CORRECTION_KT = 0.5;
 
@@ -28,20 +29,41 @@ export function ModelMixBlock({
   modelNames,
 }: Pick<SpotForecast, 'modelMix' | 'modelNames'>): ReactNode {
   const { t } = useTranslation();
-  const weights = Object.entries(modelMix).sort(([, a], [, b]) => b - a);
-  const hasEqualWeights = new Set(Object.values(modelMix)).size <= 1;
+  const models = Object.entries(modelMix)
+    .map(([modelId, weight]) => ({ name: modelNames[modelId] ?? modelId, weight }))
+    .sort((a, b) => b.weight - a.weight);
+  const title = t('method.mix.title');
+
+  if (new Set(Object.values(modelMix)).size <= 1) {
+    return (
+      <MethodBlock
+        title={title}
+        note={t('method.mix.equal', { names: models.map(({ name }) => name).join(', ') })}
+      >
+        <Text variant="strong">{t('method.mix.equalCount', { count: models.length })}</Text>
+      </MethodBlock>
+    );
+  }
+
+  const minorModels = models.slice(MAX_MODEL_ROW_COUNT - 1);
+  const minorRow = {
+    name: t('method.mix.others', { modelCount: minorModels.length }),
+    weight: minorModels.reduce((sum, { weight }) => sum + weight, 0),
+  };
+  const rows =
+    models.length > MAX_MODEL_ROW_COUNT
+      ? [...models.slice(0, MAX_MODEL_ROW_COUNT - 1), minorRow]
+      : models;
 
   return (
-    <MethodBlock
-      title={t('method.mix.title')}
-      note={hasEqualWeights ? t('method.mix.equal') : undefined}
-    >
-      {weights.map(([modelId, weight]) => (
+    <MethodBlock title={title}>
+      {rows.map((row) => (
         <BarRow
-          key={modelId}
-          label={modelNames[modelId] ?? modelId}
-          fraction={weight}
-          value={t('method.percent', { percent: Math.round(100 * weight) })}
+          key={row.name}
+          label={row.name}
+          fraction={row.weight}
+          color={row === minorRow ? 'textSecondary' : 'wind'}
+          value={t('method.percent', { percent: Math.round(100 * row.weight) })}
         />
       ))}
     </MethodBlock>

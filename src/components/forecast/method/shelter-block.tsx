@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import type { SpotForecast } from '../forecast-types';
 import { MethodBlock } from './method-block';
@@ -13,6 +12,8 @@ import { SECTOR_WIDTH_DEG, ShelterRose } from './shelter-rose';
 
 /** A spot whose lowest factor reaches this value is described as open. */
 const MIN_OPEN_FACTOR = 0.95;
+/** With less room beside the rose, the text goes under it. */
+const MIN_TEXT_WIDTH = 125;
 
 interface ShelterBlockProps {
   terrain: SpotForecast['terrain'];
@@ -23,7 +24,7 @@ interface ShelterBlockProps {
 export function ShelterBlock({ terrain, seawardBearingDeg, dirDeg }: ShelterBlockProps): ReactNode {
   const { t } = useTranslation();
   const { formatDirection } = useFormatters();
-  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const title = t('method.shelter.title');
   if (!terrain) return <MethodBlock title={title} note={t('method.shelter.noData')} />;
 
@@ -38,13 +39,13 @@ export function ShelterBlock({ terrain, seawardBearingDeg, dirDeg }: ShelterBloc
       title={title}
       note={t(hasLandCover ? 'method.shelter.withLandCover' : 'method.shelter.withoutLandCover')}
     >
-      <View style={[styles.body, !isLargeText && styles.row]}>
+      <View style={styles.body}>
         <ShelterRose
           factors={factors}
           seawardBearingDeg={seawardBearingDeg}
           selectedSector={selectedSector}
         />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {dirDeg !== null && selectedFactor !== undefined && (
             <Text variant="strong">
               {t('method.shelter.keeps', {
@@ -68,7 +69,12 @@ export function ShelterBlock({ terrain, seawardBearingDeg, dirDeg }: ShelterBloc
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACING.lg },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flexShrink: 1, gap: SPACING.xxs },
+  body: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
 });

@@ -47,7 +47,7 @@ export function AlternativeButton({
   });
   return (
     <Button
-      variant="quiet"
+      variant="secondary"
       isCompact
       icon={CalendarCheck}
       label={label}

@@ -43,7 +43,11 @@ export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardPr
       message={day.summary?.text}
       footer={window && <WindowMetrics window={window} day={day} />}
     >
-      <WarningList warnings={day.warnings} tideFit={window?.tideFit ?? null} timeZone={timeZone} />
+      <WarningList
+        warnings={day.warnings}
+        tideFit={window?.isSafe ? window.tideFit : null}
+        timeZone={timeZone}
+      />
       {(!window?.isSafe || hasEnded) && (
         <AlternativeButton
           window={findAlternativeWindow(days, day.date, nowMs)}

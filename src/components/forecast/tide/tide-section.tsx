@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { RangeText } from '@/components/ui/range-text';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
@@ -45,11 +46,14 @@ export function TideSection({
           </Text>
         </View>
         {curve.limitsM.length > 0 && (
-          <Text variant="noteStrong" style={styles.usableTimes}>
-            {usableTimes === ''
-              ? t('forecast.tide.neverUsable')
-              : t('forecast.tide.usable', { times: usableTimes })}
-          </Text>
+          <RangeText
+            variant="noteStrong"
+            text={
+              usableTimes === ''
+                ? t('forecast.tide.neverUsable')
+                : t('forecast.tide.usable', { times: usableTimes })
+            }
+          />
         )}
       </View>
       <View
@@ -103,6 +107,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
   },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  usableTimes: { flexShrink: 1 },
   notes: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
 });

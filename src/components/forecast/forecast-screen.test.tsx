@@ -1,0 +1,67 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { findChart, installForecastApp } from '../../../test/forecast-app';
+
+it('shows the day that is selected in the list in the summary and the chart', async () => {
+  const { openSpot } = await installForecastApp();
+  await openSpot();
+
+  fireEvent.press(await screen.findByRole('radio', { name: /^Saturday, Epic 13–17/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Saturday, 13–17' })).toBeOnTheScreen();
+  expect(await findChart()).toHaveAccessibilityValue({ text: /^13:00, wind 24 kt, gusts 32 kt/ });
+});
+
+it('offers the next window on a linked day that has none', async () => {
+  const { openSpot } = await installForecastApp();
+
+  await openSpot({ date: '2027-07-19' });
+
+  expect(await screen.findByText('Monday, too light')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next window: Wednesday, 13–17' })).toBeOnTheScreen();
+});
+
+it('suggests a sail size as a guide for the body weight', async () => {
+  const { openSpot } = await installForecastApp({ settings: { bodyWeightKg: 75 } });
+
+  await openSpot();
+
+  expect(await screen.findByText('5.6 m²')).toBeOnTheScreen();
+  expect(screen.getByText('Guide for 75 kg')).toBeOnTheScreen();
+});
+
+it('leads to Recommend when the week has no window', async () => {
+  const { openSpot, state, getRoute } = await installForecastApp();
+  state.forecastOverrides.windows = [];
+  await openSpot();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Find wind elsewhere' }));
+
+  expect(getRoute()).toBe('/recommend');
+});
+
+it('labels the time zone of a spot whose clock differs from the phone', async () => {
+  const { openSpot } = await installForecastApp();
+
+  await openSpot({ spot: STUB_SPOTS.vassiliki });
+
+  expect(await screen.findByText('Local time, UTC+3')).toBeOnTheScreen();
+});
+
+it('credits a summary that the AI wrote', async () => {
+  const { openSpot } = await installForecastApp();
+
+  await openSpot();
+
+  expect(await screen.findByText(/The summary is written by AI/)).toBeOnTheScreen();
+});
+
+it('gives the measured errors in knots when the unit is Beaufort', async () => {
+  const { openSpot } = await installForecastApp({ settings: { windUnit: 'bft' } });
+
+  await openSpot();
+
+  expect(await screen.findByText('2.1 kt')).toBeOnTheScreen();
+  expect(screen.getByText('4.6 kt')).toBeOnTheScreen();
+});
