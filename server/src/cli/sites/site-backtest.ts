@@ -4,7 +4,7 @@ import { blendModelHour } from '../../domain/forecast/blend.ts';
 import type { ModelHour } from '../../domain/forecast/model-hour.ts';
 import { correctHour } from '../../domain/learning/correction.ts';
 import { listModelIds } from '../../domain/learning/model-mix.ts';
-import { refitSpot, type SpotFit } from '../../domain/learning/refit.ts';
+import { fitSpot, type SpotFit } from '../../domain/learning/spot-fit.ts';
 import { pairObservations } from '../../domain/learning/samples.ts';
 import type { ThermalPrior } from '../../domain/learning/thermal-prior.ts';
 import type { SiteData } from './site-directory.ts';
@@ -56,7 +56,7 @@ function measureErrors(siteData: SiteData, predictions: Prediction[]): ForecastE
 /** Re-fits a new spot on the training observations and forecasts every hour of the test period. */
 export function backtestSite(siteData: SiteData, thermalPrior: ThermalPrior): SiteBacktest {
   const { site, modelHours, trainingObservations, testStartMs } = siteData;
-  const fit = refitSpot({
+  const fit = fitSpot({
     site,
     thermalPrior,
     terrainFactors: null,

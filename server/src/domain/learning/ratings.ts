@@ -20,7 +20,7 @@ const ONE_STAR_ERROR_KT = 6;
 export interface Rating extends TimeRange {
   stars: number;
   userId: string | null;
-  leadingModelId: string;
+  leadingModelId: string | null;
   /** The mean wind that the window forecast, after terrain. */
   meanWindKt: number;
 }

@@ -23,16 +23,22 @@ function getResidualKt({ windKt, terrainFactor, baselineKt }: BlendedSample): nu
   return windKt - terrainFactor * baselineKt;
 }
 
-/** Subtracts the consensus, the median of the observers' median residuals, from each residual. */
+/**
+ * Returns each residual's distance from the consensus, the median of the observers' medians. With
+ * an even observer count that is an interval, so a tie between two groups rejects neither.
+ */
 function computeDeviations(
   samples: BlendedSample[],
 ): { observerId: string; deviationKt: number }[] {
-  const observerGroups = Object.values(groupBy(samples, getObserverId));
-  if (observerGroups.length < MIN_CONSENSUS_OBSERVER_COUNT) return [];
-  const consensusKt = medianBy(observerGroups, (group) => medianBy(group, getResidualKt));
+  const mediansKt = Object.values(groupBy(samples, getObserverId))
+    .map((group) => medianBy(group, getResidualKt))
+    .toSorted((first, second) => first - second);
+  if (mediansKt.length < MIN_CONSENSUS_OBSERVER_COUNT) return [];
+  const trimCount = Math.floor((mediansKt.length - 1) / 2);
+  const [lowerKt = 0, upperKt = lowerKt] = mediansKt.slice(trimCount, -trimCount);
   return samples.map((sample) => ({
     observerId: getObserverId(sample),
-    deviationKt: getResidualKt(sample) - consensusKt,
+    deviationKt: getResidualKt(sample) - clamp(getResidualKt(sample), lowerKt, upperKt),
   }));
 }
 

@@ -9,8 +9,8 @@ import { computeWeightedMeanBy } from './statistics.ts';
 
 /** Weight of a rating relative to a report. */
 const RATING_WEIGHT = 0.25;
-const MIN_RELATIVE_GAIN = 0.02;
-const MIN_GAIN_STANDARD_ERRORS = 1;
+const MIN_GAIN_KT = 0.02;
+const MIN_GAIN_STANDARD_ERRORS = 0.5;
 
 export interface VariantEvaluation {
   variantId: VariantId;
@@ -58,7 +58,7 @@ function hasClearGain(candidate: VariantEvaluation, current: VariantEvaluation):
   const standardErrorKt = Matrix.rowVector(gainsKt).standardDeviation() / Math.sqrt(gainsKt.length);
   return (
     mean(gainsKt) > MIN_GAIN_STANDARD_ERRORS * standardErrorKt &&
-    candidate.meanLossKt < (1 - MIN_RELATIVE_GAIN) * current.meanLossKt
+    current.meanLossKt - candidate.meanLossKt > MIN_GAIN_KT
   );
 }
 

@@ -10,11 +10,10 @@ import { fitHuberRegression, type HuberFit } from './huber-regression.ts';
 import type { BlendedSample } from './samples.ts';
 import { computeDotProduct } from './statistics.ts';
 
-const INTERCEPT_PENALTY = 2;
+const INTERCEPT_PENALTY = 3;
 const KERNEL_PENALTY = 5;
 /** In units of the standardised features. */
 const KERNEL_LENGTH_SCALE = 2;
-/** Regression to the mean hides rare windy hours, so the loss is cost-sensitive. */
 const WINDY_THRESHOLD_KT = 12;
 const WINDY_SAMPLE_COST = 1.4;
 
@@ -41,6 +40,14 @@ function selectEvenlySpaced<Item>(items: Item[], count: number): Item[] {
   return items.filter((_, index) => indices.has(index));
 }
 
+/**
+ * Regression to the mean hides rare windy hours, so their errors cost more. Voluntary reports
+ * over-represent those hours already.
+ */
+function getSampleCost({ source, windKt }: BlendedSample): number {
+  return source !== 'voluntary' && windKt >= WINDY_THRESHOLD_KT ? WINDY_SAMPLE_COST : 1;
+}
+
 /** Fits `terrainFactor × (baselineKt + adjustment)` to the observed wind. */
 export function fitWindRegression(
   samples: BlendedSample[],
@@ -50,14 +57,14 @@ export function fitWindRegression(
   const kernelCenters = selectEvenlySpaced(samples, kernelCenterCount).map(({ features }) =>
     standardizeFeatures(features, ranges),
   );
-  const rows = samples.map(({ features, terrainFactor, baselineKt, windKt, weight, source }) => ({
-    predictors: buildPredictors(features, ranges, kernelCenters).map(
-      (value) => terrainFactor * value,
+  const rows = samples.map((sample) => ({
+    predictors: buildPredictors(sample.features, ranges, kernelCenters).map(
+      (value) => sample.terrainFactor * value,
     ),
-    offset: terrainFactor * baselineKt,
-    target: windKt,
-    weight: windKt >= WINDY_THRESHOLD_KT ? WINDY_SAMPLE_COST * weight : weight,
-    hasSelectionBias: source === 'voluntary',
+    offset: sample.terrainFactor * sample.baselineKt,
+    target: sample.windKt,
+    weight: sample.weight * getSampleCost(sample),
+    hasSelectionBias: sample.source === 'voluntary',
   }));
   const penalties = [
     INTERCEPT_PENALTY,

@@ -1,5 +1,5 @@
 import { executeStatement, type Queryable, selectRow } from '../../db/database.ts';
-import type { SpotFit } from '../../domain/learning/refit.ts';
+import type { SpotFit } from '../../domain/learning/spot-fit.ts';
 
 export interface SpotFitRecord extends SpotFit {
   evidenceHash: string;

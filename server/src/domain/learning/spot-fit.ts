@@ -18,7 +18,7 @@ const MIN_VALIDATION_DAY_COUNT = 3;
 const MIN_ACCURACY_DAY_COUNT = 5;
 const MIN_ACCURACY_SAMPLE_COUNT = 20;
 
-export interface RefitInput extends SpotContext {
+export interface SpotFitInput extends SpotContext {
   observations: Observation[];
   ratings: Rating[];
   /** The archived model values of the observed and rated hours. */
@@ -45,7 +45,7 @@ interface Candidate extends VariantEvaluation {
   predictions: HeldOutPredictions;
 }
 
-function buildTrainingSet(input: RefitInput): TrainingSet {
+function buildTrainingSet(input: SpotFitInput): TrainingSet {
   const { observations, ratings, modelHours, site } = input;
   const samples = pairObservations(sortBy(observations, ['timeMs']), modelHours, site.timeZone);
   return {
@@ -78,7 +78,7 @@ function measureAccuracy({ samples }: HeldOutPredictions, context: SpotContext):
 }
 
 /** Fits a spot from all its evidence. Of earlier fits, only `currentVariantId` has an effect. */
-export function refitSpot(input: RefitInput): SpotFit {
+export function fitSpot(input: SpotFitInput): SpotFit {
   const trainingSet = buildTrainingSet(input);
   const candidates = evaluateCandidates(trainingSet, input);
   const current =
