@@ -14,8 +14,11 @@ export const spotRoutes: Route[] = [
     access: 'public',
     query: spotSearchSchema,
     response: spotListSchema,
-    handleRequest: async ({ database }, { query }) => ({
-      spots: await selectSpotsBySearch(database, query),
+    handleRequest: async ({ database, popularSpotCache }, { query }) => ({
+      spots:
+        query.sort === 'popular'
+          ? await popularSpotCache.fetchSpots(query)
+          : await selectSpotsBySearch(database, query),
     }),
   }),
   defineRoute({

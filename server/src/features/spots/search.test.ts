@@ -128,6 +128,21 @@ describe('filters and order', () => {
   });
 
   it.each([
+    ['08:00:59', []],
+    ['08:01:00', ['New']],
+  ])(
+    'reuses the popular list of 08:00:00 for one minute: at %s it is %j',
+    async (time, expectedNames) => {
+      await searchNames({ sort: 'popular' });
+      await createSpot(server, { name: 'New' });
+
+      server.clock.setTime(`2027-07-15T${time}Z`);
+
+      expect(await searchNames({ sort: 'popular' })).toEqual(expectedNames);
+    },
+  );
+
+  it.each([
     ['text of 101 characters', { query: 'a'.repeat(101) }, /query.*100/],
     ['a limit of 501', { limit: 501 }, /limit.*500/],
     ['incomplete bounds', { south: 45, north: 46 }, /given together/],
