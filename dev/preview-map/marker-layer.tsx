@@ -15,8 +15,6 @@ import type { MapCircle, MapMarker, SizedMapViewProps } from '@/services/map-vie
 import { projectPosition } from './camera';
 
 const ESTIMATED_CHARACTER_WIDTH = 7.5;
-/** Below this projection scale, a name would cover half a country. */
-const MIN_LABEL_SCALE = 1500;
 
 interface Label extends Box {
   marker: MapMarker;

@@ -43,6 +43,7 @@ export function SearchMap({
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isUnused = spots.length === 0 && !isLoading && !criteria.area;
+  const isCollapsed = isKeyboardVisible || isUnused;
   const bounds = criteria.area ?? getEnclosingBounds(criteria.query ? spots : []) ?? EUROPE_BOUNDS;
   const fitKey = JSON.stringify([bounds, criteria.areaVersion]);
   const [movedView, setMovedView] = useState<{ fitKey: string; area: MapBounds } | null>(null);
@@ -55,7 +56,7 @@ export function SearchMap({
   }
 
   return (
-    <View style={isKeyboardVisible || isUnused ? styles.collapsed : styles.expanded}>
+    <View aria-hidden={isCollapsed} style={isCollapsed ? styles.collapsed : styles.expanded}>
       <MapCard
         height={height}
         bounds={bounds}
