@@ -1,6 +1,7 @@
 import type { RasterClient } from '../../clients/raster-client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { recomputeForecast } from '../forecasts/recompute.ts';
+import { refitSpot } from '../learning/refit.ts';
 import { analyzeTerrain } from './analysis.ts';
 import { mergeBundledTerrain, readBundledTerrain, writeBundledTerrain } from './bundled-terrain.ts';
 import type { SpotReport } from './report.ts';
@@ -26,7 +27,11 @@ export async function updateStoredTerrain(
   for (const spot of spots) {
     const analysis = await analyzeTerrain(rasters, spot);
     const outcome = await storeTerrainAnalysis(dependencies.database, spot.id, analysis);
-    if (outcome === 'stored') await recomputeForecast(dependencies, spot.id);
+    if (outcome === 'stored') {
+      // A correction that was fitted with the previous factors already contains the shelter.
+      await refitSpot(dependencies, spot.id);
+      await recomputeForecast(dependencies, spot.id);
+    }
     reports.push({ slug: spot.slug, analysis, outcome });
   }
   return reports;
