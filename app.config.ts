@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.whitecap.mobile';
 const ICON_BACKGROUND_COLOR = '#FFC933';
@@ -40,7 +41,10 @@ export function createAppConfig(imageDirectory: string): ExpoConfig {
       bundleIdentifier: APP_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSLocationDefaultAccuracyReduced: true },
+      infoPlist: {
+        NSLocationDefaultAccuracyReduced: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APP_ID,
@@ -105,9 +109,17 @@ export function createAppConfig(imageDirectory: string): ExpoConfig {
   };
 }
 
+/** expo-notifications adds this entitlement for remote push, and alerts are local notifications. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
 export default function getProductionConfig(): ExpoConfig {
   if (process.env.NODE_ENV === 'production' && !apiBaseUrl) {
     throw new Error('WHITECAP_API_URL must be set to the server address for a release build');
   }
-  return createAppConfig('./assets/images');
+  return removePushEntitlement(createAppConfig('./assets/images'));
 }
