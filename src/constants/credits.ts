@@ -6,7 +6,7 @@ interface Credit {
 }
 
 interface CreditGroup {
-  id: 'weather' | 'terrain' | 'coast' | 'software' | 'licenses';
+  id: 'weather' | 'measurements' | 'terrain' | 'coast' | 'software' | 'licenses';
   credits: Credit[];
 }
 
@@ -20,6 +20,15 @@ export const CREDIT_GROUPS: CreditGroup[] = [
           'Weather data by Open-Meteo.com, CC BY 4.0. ECMWF, DWD, NOAA, ECCC, Météo-France, MeteoSwiss, GeoSphere Austria, ItaliaMeteo, ČHMÚ, DMI, MET Norway',
         url: 'https://open-meteo.com/',
       },
+    ],
+  },
+  {
+    id: 'measurements',
+    credits: [
+      { name: 'MeteoSwiss', notice: 'Source: MeteoSwiss', url: 'https://www.meteoswiss.admin.ch/' },
+      { name: 'Deutscher Wetterdienst', url: 'https://www.dwd.de/' },
+      { name: 'Meteotrentino', url: 'https://www.meteotrentino.it/' },
+      { name: 'NOAA CO-OPS', url: 'https://tidesandcurrents.noaa.gov/' },
     ],
   },
   {

@@ -84,6 +84,7 @@ export const legal: typeof english = {
       'Whitecap mischt und korrigiert Daten aus diesen Quellen und leitet eigene Werte ab. Sie weichen deshalb von den Originalen ab.',
     groups: {
       weather: 'Wetter',
+      measurements: 'Windmessungen',
       terrain: 'Gelände',
       coast: 'Gezeiten und Ufer',
       software: 'Schrift und Symbole',

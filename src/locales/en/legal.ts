@@ -82,6 +82,7 @@ export const legal = {
       'Whitecap blends, corrects and derives its values from these sources, so they differ from the originals.',
     groups: {
       weather: 'Weather',
+      measurements: 'Wind measurements',
       terrain: 'Terrain',
       coast: 'Tides and shorelines',
       software: 'Type and icons',
