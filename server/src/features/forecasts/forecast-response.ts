@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import type { WeatherSource } from '../../clients/weather-client.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Language, Sport } from '../../domain/enums.ts';
@@ -11,20 +9,12 @@ import type { Spot } from '../spots/schemas.ts';
 import { listSummaries } from '../summaries/service.ts';
 import { type ComputedForecast, selectComputedForecast } from './queries.ts';
 import type { SpotForecast } from './schemas.ts';
-import { selectForecastRevision } from './state-queries.ts';
 
 interface ForecastQuery {
   spotId: string;
   sport: Sport;
   language: Language;
 }
-
-const CACHE_SIZE_BYTES = 64 * 1024 * 1024;
-
-const cache = new LRUCache<string, SerializedJson<SpotForecast>>({
-  maxSize: CACHE_SIZE_BYTES,
-  sizeCalculation: ({ bytes, gzipBytes }) => bytes.length + gzipBytes.length,
-});
 
 function buildEmptyForecast(spot: Spot, sport: Sport, source: WeatherSource): ComputedForecast {
   return {
@@ -66,13 +56,15 @@ export async function getForecastResponse(
   dependencies: Dependencies,
   query: ForecastQuery,
 ): Promise<SerializedJson<SpotForecast>> {
-  const revision = await selectForecastRevision(dependencies.database, query.spotId);
+  const { loadRevision, responses } = dependencies.forecastCache;
+  // The revision is read first, so a cached response is never older than its key.
+  const revision = await loadRevision(query.spotId);
   const key = JSON.stringify([query, revision]);
-  const cachedResponse = cache.get(key);
+  const cachedResponse = responses.get(key);
   if (cachedResponse) return cachedResponse;
 
   const forecast = await buildSpotForecast(dependencies, query, revision?.reportCount ?? 0);
   const response = new SerializedJson(forecast);
-  cache.set(key, response);
+  responses.set(key, response);
   return response;
 }

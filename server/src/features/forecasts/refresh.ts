@@ -26,8 +26,8 @@ type RefreshDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger' | 
 
 /** Parsing one response blocks the event loop, so a batch stays small. */
 const BATCH_SIZE = 10;
-/** One batch waits for the weather server while the other is computed. */
-const BATCH_CONCURRENCY = 2;
+/** A batch spends most of its time waiting for the weather server or the database. */
+const BATCH_CONCURRENCY = 3;
 
 async function storeRefresh(
   { database, clock, weather: { source } }: RefreshDependencies,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
+import { executeStatement, type Queryable, selectRows } from '../../db/database.ts';
 import { addMilliseconds, HOUR_MS } from '../../domain/time.ts';
 import { SPOT_COLUMNS } from '../spots/queries.ts';
 import type { Spot } from '../spots/schemas.ts';
@@ -10,12 +10,6 @@ const CATALOGUE_REFRESH_INTERVAL_MS = 6 * HOUR_MS;
 /** The retry delay doubles from 1 minute up to 2 to the power of this many minutes. */
 const MAX_BACKOFF_EXPONENT = 4;
 
-/** Everything that can differ between two forecast responses for the same spot and query. */
-export interface ForecastRevision extends Pick<Spot, 'status'> {
-  version: string | null;
-  reportCount: number;
-}
-
 /** Invalidates the spot's cached responses, and locks its forecast until `transaction` ends. */
 export async function renewForecastVersion(transaction: Queryable, spotId: string): Promise<void> {
   await executeStatement(
@@ -23,20 +17,6 @@ export async function renewForecastVersion(transaction: Queryable, spotId: strin
     `INSERT INTO forecast_states (spot_id, version) VALUES (?, ?)
      ON DUPLICATE KEY UPDATE version = VALUES(version)`,
     [spotId, randomUUID()],
-  );
-}
-
-export function selectForecastRevision(
-  queryable: Queryable,
-  spotId: string,
-): Promise<ForecastRevision | undefined> {
-  return selectRow(
-    queryable,
-    `SELECT status, version,
-       (SELECT COUNT(*) FROM wind_reports WHERE spot_id = spots.id) AS reportCount
-     FROM spots LEFT JOIN forecast_states ON forecast_states.spot_id = spots.id
-     WHERE spots.id = ?`,
-    [spotId],
   );
 }
 
