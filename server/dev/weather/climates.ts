@@ -22,7 +22,7 @@ type ClimateRow = [
 ];
 
 const CLIMATE_ROWS: [ClimateRow, ...ClimateRow[]] = [
-  [54.8, 8.3, 2, 245, 300, 8, 10], // North Sea
+  [54.8, 8.3, 2, 252, 300, 8, 10], // North Sea
   [54.6, 12.0, 2, 290, 60, 8, 9], // Baltic Sea
   [51.8, 10.5, 2, 250, 280, 7, 10], // German lowlands
   [47.7, 11.3, 6, 25, 35, 23, 9], // Bavarian lakes

@@ -29,7 +29,7 @@ const REGIME_CYCLE: readonly [Regime, ...Regime[]] = [
   // Storm with a cold front
   { synopticKt: 35, peakHour: 15, veerDeg: 5, gustFactor: 1.48, cloudCoverPct: 100, thermalShare: 0, thunderstormSeason: 'winter' },
   // Cold air behind the front
-  { synopticKt: 21, peakHour: 11, veerDeg: 12, gustFactor: 1.41, cloudCoverPct: 55, thermalShare: 0 },
+  { synopticKt: 22, peakHour: 11, veerDeg: 12, gustFactor: 1.41, cloudCoverPct: 55, thermalShare: 0 },
   // Overcast calm
   { synopticKt: 5, peakHour: 11, veerDeg: 40, gustFactor: 1.5, cloudCoverPct: 78, thermalShare: 0.15 },
 ];

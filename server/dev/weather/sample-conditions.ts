@@ -32,8 +32,13 @@ function computeSeasonIndex(timeMs: number): number {
 }
 
 /** A flat-topped bell curve that is 1 at `centerHour` and 0.37 at `halfWidthHours` from it. */
-function computePulse(solarHour: number, centerHour: number, halfWidthHours: number): number {
-  return Math.exp(-(((solarHour - centerHour) / halfWidthHours) ** 4));
+function computePulse(
+  solarHour: number,
+  centerHour: number,
+  halfWidthHours: number,
+  steepness = 4,
+): number {
+  return Math.exp(-((Math.abs(solarHour - centerHour) / halfWidthHours) ** steepness));
 }
 
 function computeResultantDirDeg(winds: { speedKt: number; dirDeg: number }[]): number {
@@ -63,15 +68,15 @@ export function computeSampleConditions(
   const thermalKt =
     climate.thermalKt * regime.thermalShare * thermalPulse * (0.94 + 0.06 * seasonIndex);
   // Daytime mixing brings more wind to the surface, and a thermal displaces the synoptic wind.
-  const diurnalCycle = Math.cos((2 * Math.PI * (solarHour - 14)) / 24);
   const synopticKt =
     regime.synopticKt *
-    (0.62 + 0.38 * computePulse(solarHour, regime.peakHour, 5.5)) *
+    (0.5 + 0.5 * computePulse(solarHour, regime.peakHour, 5.5, 6)) *
     (1 - regime.thermalShare * thermalPulse);
 
   const cloudCoverPct = clamp(regime.cloudCoverPct + 15 * getNoise(1) + 80 * convection, 0, 100);
   const sunAltitudeDeg = getPosition(new Date(timeMs), location.lat, location.lon).altitude;
   const clearSkyWm2 = Math.max(0, 980 * Math.sin(convertToRadians(sunAltitudeDeg)));
+  const diurnalCycle = Math.cos((2 * Math.PI * (solarHour - 14)) / 24);
   const diurnalRangeC = (location.waterType === 'lake' ? 5 : 3) * (1 - cloudCoverPct / 160);
 
   return {

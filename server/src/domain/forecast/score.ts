@@ -1,4 +1,4 @@
-import { clamp, meanBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 
 import type { Grade, Sport } from '../enums.ts';
 import type { ForecastHour } from './forecast-hour.ts';
@@ -23,28 +23,44 @@ const MAX_STEADY_GUST_FACTOR = 1.45;
 
 type Point = [x: number, y: number];
 
-/** Linear between the two points and constant outside them. */
-function interpolateLinearly(x: number, [startX, startY]: Point, [endX, endY]: Point): number {
-  return startY + (endY - startY) * clamp((x - startX) / (endX - startX), 0, 1);
+/** Linear between `points`, which ascend in x, and constant outside them. */
+function interpolateLinearly(x: number, [firstPoint, ...points]: [Point, ...Point[]]): number {
+  let [startX, startY] = firstPoint;
+  if (x <= startX) return startY;
+  for (const [endX, endY] of points) {
+    if (x <= endX) return startY + ((endY - startY) * (x - startX)) / (endX - startX);
+    [startX, startY] = [endX, endY];
+  }
+  return startY;
 }
 
 function computeStrength(windKt: number, profile: SportProfile): number {
-  return windKt <= profile.plateauEndKt
-    ? interpolateLinearly(windKt, [profile.thresholdKt, 0.4], [profile.plateauStartKt, 1])
-    : interpolateLinearly(windKt, [profile.plateauEndKt, 1], [profile.unsafeWindKt, 0.4]);
+  return interpolateLinearly(windKt, [
+    [profile.thresholdKt, 0.4],
+    // The last knot is steep, so that only a wind at the plateau is epic.
+    [profile.plateauStartKt - 1, 0.8],
+    [profile.plateauStartKt, 1],
+    [profile.plateauEndKt, 1],
+    [profile.unsafeWindKt, 0.4],
+  ]);
 }
 
 function computeSteadiness(gustFactor: number): number {
-  return interpolateLinearly(gustFactor, [1.2, 1], [1.6, 0.65]);
+  return interpolateLinearly(gustFactor, [
+    [1.2, 1],
+    [1.6, 0.65],
+  ]);
 }
 
 /** A lake has no shore break and a shore on every side, so every direction suits it. */
 function computeDirectionSuitability(dirDeg: number | null, site: ForecastSite): number {
   if (dirDeg === null || site.waterType === 'lake') return 1;
-  const angleDeg = computeShoreAngleDeg(dirDeg, site);
-  return angleDeg <= 100
-    ? interpolateLinearly(angleDeg, [0, 0.9], [45, 1])
-    : interpolateLinearly(angleDeg, [100, 1], [135, 0.7]);
+  return interpolateLinearly(computeShoreAngleDeg(dirDeg, site), [
+    [0, 0.9],
+    [45, 1],
+    [100, 1],
+    [135, 0.7],
+  ]);
 }
 
 function isHourUnsafe(hour: ForecastHour, { sport, site }: ScoringContext): boolean {
