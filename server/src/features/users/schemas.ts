@@ -28,6 +28,9 @@ export const profileSettingsSchema = userProfileSchema
   .meta({ id: 'ProfileSettings' });
 export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
 
+const CONTROL_CHARACTER_PATTERN =
+  /[\p{Control}\p{Bidi_Control}\p{Line_Separator}\p{Paragraph_Separator}\p{Surrogate}]/u;
+
 const displayNameSchema = z
   .string()
   .normalize()
@@ -36,10 +39,7 @@ const displayNameSchema = z
   .max(40, { abort: true })
   .refine((name) => /[\p{Letter}\p{Number}]/u.test(name), 'Must contain a letter or digit')
   .refine((name) => !/\S@\S+\.\p{Letter}{2}/u.test(name), 'Must not contain an e-mail address')
-  .refine(
-    (name) => !/[\p{Control}\p{Bidi_Control}\p{Line_Separator}\p{Paragraph_Separator}]/u.test(name),
-    'Must not contain control characters',
-  );
+  .refine((name) => !CONTROL_CHARACTER_PATTERN.test(name), 'Must not contain control characters');
 
 export const profileChangesSchema = z
   .strictObject({ ...profileSettingsSchema.shape, displayName: displayNameSchema.optional() })
