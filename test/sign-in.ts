@@ -1,14 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STUB_SIGN_IN_CODE } from '../dev/stub-server/account-stub';
+import { pressButton } from './press-button';
 
 export async function submitEmail(email = 'rider@whitecap.test') {
-  await userEvent.paste(await screen.findByLabelText('E-mail address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
+  await pressButton('Send me a code');
 }
 
 export async function enterCode(code = STUB_SIGN_IN_CODE) {
-  await userEvent.paste(await screen.findByLabelText('Six-digit code'), code);
+  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
 }
 
 /** Signs in on the open Sign-in screen. A new account then needs a name. */

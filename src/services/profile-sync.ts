@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { Language } from '@/domain/language';
 import {
   findChangedSettings,
@@ -48,13 +50,14 @@ export async function syncProfile(
       ? api.PATCH('/me', { body: { ...unsentSettings, language }, signal })
       : api.GET('/me', { signal }),
   );
-  if (profile.id !== sessionStore.getState().session?.user.id) return profile;
+  const storedProfile = sessionStore.getState().session?.user;
+  if (profile.id !== storedProfile?.id) return profile;
 
   const remoteChanges = findChangedSettings(settingsBefore, profile);
   const changesDuringRequest = findChangedSettings(settingsBefore, settingsStore.getState());
   await Promise.all([
-    remoteChanges && updateSettings({ ...remoteChanges, ...changesDuringRequest }),
-    saveUserProfile(profile),
+    remoteChanges ? updateSettings({ ...remoteChanges, ...changesDuringRequest }) : undefined,
+    shallow(profile, storedProfile) ? undefined : saveUserProfile(profile),
   ]);
   return findUnsentSettings() ? syncProfile(api, language, signal) : profile;
 }

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BlockedUsersRow } from '@/components/chat/blocked-users-row';
 import { Avatar } from '@/components/ui/avatar';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextLink } from '@/components/ui/text-link';
 import { useSignOut } from '@/hooks/use-account';
 import { useSession } from '@/hooks/use-session';
+import { useToast } from '@/hooks/use-toast';
 
 import { DeleteDataRow } from './delete-data-row';
 import { DisplayNameRow } from './display-name-row';
@@ -17,6 +19,12 @@ export function AccountSection({ children }: { children?: ReactNode }): ReactNod
   const { t } = useTranslation();
   const { user } = useSession();
   const signOut = useSignOut();
+  const showToast = useToast();
+
+  function handleSignOut(): void {
+    signOut();
+    showToast({ tone: 'success', message: t('account.signedOut') });
+  }
 
   return (
     <>
@@ -28,7 +36,7 @@ export function AccountSection({ children }: { children?: ReactNode }): ReactNod
             title={user.displayName ?? t('account.name.missing')}
             titleVariant="strong"
             subtitle={user.email ?? undefined}
-            action={<TextLink label={t('account.signOut')} onPress={signOut} />}
+            action={<TextLink label={t('account.signOut')} onPress={handleSignOut} />}
           />
         ) : (
           <ListRow
@@ -42,6 +50,7 @@ export function AccountSection({ children }: { children?: ReactNode }): ReactNod
           />
         )}
         {user && <DisplayNameRow displayName={user.displayName} />}
+        {user && <BlockedUsersRow />}
         {children}
         {/* The key closes an account's confirmation when its session expires. */}
         <DeleteDataRow key={user?.id} />

@@ -40,6 +40,7 @@ export function CodeStep({ email, credentialToLink }: CodeStepProps): ReactNode 
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const refusalText = getRefusalText(signIn.error, signIn.variables?.code, t);
+  const codeErrorText = isIncomplete ? t('account.code.incomplete') : refusalText;
   const requestError = codeRequest.error ?? (refusalText ? null : signIn.error);
 
   function submitCode(submittedCode: string): void {
@@ -69,6 +70,7 @@ export function CodeStep({ email, credentialToLink }: CodeStepProps): ReactNode 
     codeRequest.mutate(email, {
       onSuccess() {
         setCode('');
+        setIsIncomplete(false);
         signIn.reset();
         showToast({ tone: 'success', message: t('account.code.resent') });
       },
@@ -87,10 +89,11 @@ export function CodeStep({ email, credentialToLink }: CodeStepProps): ReactNode 
         digitCount={CODE_LENGTH}
         value={code}
         onChangeText={handleChangeText}
-        error={isIncomplete ? t('account.code.incomplete') : refusalText}
+        error={codeErrorText}
         autoFocus
       />
-      {requestError ? <RequestErrorBanner error={requestError} /> : <ResumeNote />}
+      {requestError && <RequestErrorBanner error={requestError} />}
+      {!requestError && !codeErrorText && <ResumeNote />}
       <Button
         label={t('account.signIn')}
         onPress={() => {

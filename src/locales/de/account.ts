@@ -4,6 +4,7 @@ export const account: typeof english = {
   title: 'Konto',
   signIn: 'Anmelden',
   signOut: 'Abmelden',
+  signedOut: 'Abgemeldet. Deine Spots bleiben in deinem Konto.',
   guestSubtitle: 'Chatten, Wind melden, Alarme erhalten',
   welcome: 'Hallo, {{displayName}}!',
   intros: {
@@ -38,8 +39,7 @@ export const account: typeof english = {
     submit: 'Code senden',
     enterCode: 'Code eingeben',
     or: 'oder',
-    terms:
-      'Mit der Anmeldung akzeptierst du unsere Nutzungsbedingungen und Community-Regeln. Beleidigungen dulden wir nicht.',
+    terms: 'Mit der Anmeldung akzeptierst du unsere Nutzungsbedingungen und Community-Regeln.',
   },
   code: {
     title: 'Du hast Post',

@@ -2,13 +2,13 @@ export const account = {
   title: 'Account',
   signIn: 'Sign in',
   signOut: 'Sign out',
+  signedOut: 'Signed out. Your spots stay with your account.',
   guestSubtitle: 'Chat, report wind and get alerts',
   welcome: 'Hi, {{displayName}}!',
   intros: {
     signIn: {
       title: 'Join the riders',
-      message:
-        'Sign in to chat, report wind and get alerts. New here? The same step creates your account.',
+      message: 'Sign in to chat, report wind and get alerts.\nNew here? This creates your account.',
     },
     expired: { title: 'Sign in again', message: 'You have been signed out on this phone.' },
     link: {
@@ -33,9 +33,9 @@ export const account = {
     hint: 'Other riders never see your address.',
     invalid: 'Enter a full address, like nina@example.com.',
     submit: 'Send me a code',
-    enterCode: 'Enter code',
+    enterCode: 'I have a code',
     or: 'or',
-    terms: 'By signing in you accept our terms and community rules. We don’t tolerate abuse.',
+    terms: 'By signing in you accept our terms and community rules.',
   },
   code: {
     title: 'Check your e-mail',
