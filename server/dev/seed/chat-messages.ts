@@ -19,7 +19,7 @@ export const SAMPLE_CHATS: SampleChat[] = [
     recent: [
       [52, 'Sofia', 'First week on the wing. Where do I launch without being in everyone’s way?'],
       [44, 'Luca', 'West of the Sarca mouth. Walk out until it’s deep enough for the foil.'],
-      [9, 'Giulia', 'I’m in the blue van if you want company for the first runs 🤙'],
+      [9, 'Giulia', 'I’m in the blue van if you want company for the first runs.'],
     ],
   },
   {

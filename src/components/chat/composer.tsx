@@ -43,6 +43,8 @@ export function Composer({ isSendingAvailable }: { isSendingAvailable: boolean }
         <InputBox
           isCapsule
           multiline
+          // Only a draft makes the field grow, not its placeholder.
+          numberOfLines={draft === '' ? 1 : undefined}
           label={t('chat.composer.label')}
           placeholder={t('chat.composer.placeholder')}
           value={draft}

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,42 +7,63 @@ import { Scene } from '@/components/scene/scene';
 import { Card } from '@/components/ui/card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
 import { findMostCommonSport } from '@/domain/occupancy';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
 import type { Occupancy } from '@/hooks/use-occupancy';
+import { getErrorText } from '@/services/error-text';
+
+import { CheckInControls } from './check-in-controls';
 
 interface OccupancyCardProps {
-  /** Undefined while it loads. */
-  occupancy: Occupancy | undefined;
-  children: ReactNode;
+  query: UseQueryResult<Occupancy>;
 }
 
-export function OccupancyCard({ occupancy, children }: OccupancyCardProps): ReactNode {
+export function OccupancyCard({ query }: OccupancyCardProps): ReactNode {
   const { waterType } = useCurrentSpot();
-  const sport = occupancy && findMostCommonSport(occupancy.countsBySport);
+  const sport = query.data && findMostCommonSport(query.data.countsBySport);
 
   return (
     <Card isFlush>
       <Scene scene={{ sky: 'clear', waterType, otter: sport ?? 'floating' }} />
       <View style={styles.body}>
-        {occupancy ? (
-          <CountHeading count={occupancy.checkInCount} />
-        ) : (
-          <Skeleton>
-            <SkeletonBlock width="70%" height={34} />
-            <SkeletonBlock width="55%" height={18} />
-          </Skeleton>
-        )}
-        {children}
+        <CountHeading query={query} />
+        <CheckInControls />
       </View>
     </Card>
   );
 }
 
-function CountHeading({ count }: { count: number }): ReactNode {
+function CountHeading({ query }: OccupancyCardProps): ReactNode {
   const { t } = useTranslation();
 
+  if (query.isPending) {
+    return (
+      <Skeleton>
+        <SkeletonBlock width="70%" height={34} />
+        <SkeletonBlock width="55%" height={18} />
+      </Skeleton>
+    );
+  }
+
+  if (query.isLoadingError) {
+    return (
+      <View style={styles.texts}>
+        <Text role="heading" variant="title">
+          {t('occupancy.errorTitle')}
+        </Text>
+        <Text color="textSecondary">{getErrorText(query.error, t)}</Text>
+        <TextLink
+          label={t('common.actions.retry')}
+          onPress={() => void query.refetch()}
+          style={styles.retryLink}
+        />
+      </View>
+    );
+  }
+
+  const count = query.data.checkInCount;
   return (
     <View style={styles.texts}>
       <Text role="heading" variant="display">
@@ -57,4 +79,5 @@ function CountHeading({ count }: { count: number }): ReactNode {
 const styles = StyleSheet.create({
   body: { gap: SPACING.xl, padding: SPACING.gutter, paddingTop: SPACING.xxl },
   texts: { gap: SPACING.xs },
+  retryLink: { alignSelf: 'flex-start', marginVertical: -SPACING.sm },
 });

@@ -50,3 +50,15 @@ it('disables the check-in with a message while offline', async () => {
   expect(screen.getByText('Checking in and out needs a connection.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
 });
+
+it("shows another user's check-in on Home", async () => {
+  const { state, launchApp } = await installApp();
+  state.follows.set(spotId, null);
+  state.checkInUser(STUB_USERS.rider.id, spotId, 'windsurf');
+  await launchApp('/');
+  await screen.findByText('1 on the water');
+
+  state.checkInUser(STUB_USERS.pro.id, spotId, 'kitesurf');
+
+  expect(await screen.findByText('2 on the water')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ export const occupancy = {
   privacy: 'We show how many, never who.',
   emptyTitle: 'No check-ins yet',
   emptyMessage: 'Heading out? Check in so others know. We never show your name.',
+  errorTitle: 'No count right now',
   bySport: 'Out now',
   checkIn: 'Check in',
   checkInHere: 'Check in here',

@@ -13,7 +13,7 @@ export interface Subscription {
 /** Each function returns the function that undoes it. */
 export interface EventClient {
   addListener: (listener: ServerEventListener) => () => void;
-  /** The server sends a spot's events for as long as any subscription names that spot. */
+  /** The server sends a spot's events while at least one subscription names that spot. */
   addSubscription: (subscription: Subscription) => () => void;
   /** `token` is null for a guest. Listeners and subscriptions outlast the connection. */
   openConnection: (token: string | null) => () => void;

@@ -10,7 +10,7 @@ import { publishOccupancy } from './occupancy.ts';
 import { endCheckIn, insertCheckIn, selectOpenCheckIn } from './queries.ts';
 import type { CheckIn, CheckInRequest } from './schemas.ts';
 
-export const CHECK_IN_DURATION_MS = 4 * HOUR_MS;
+const CHECK_IN_DURATION_MS = 4 * HOUR_MS;
 
 export async function getCurrentCheckIn(
   { database, clock }: Dependencies,
