@@ -1,1 +1,1 @@
-export { SpotTab as default } from '@/components/spot/spot-tab';
+export { ReportScreen as default } from '@/components/report/report-screen';

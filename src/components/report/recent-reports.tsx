@@ -1,0 +1,53 @@
+import Wind from 'lucide-react-native/icons/wind';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
+import { ListGroup } from '@/components/ui/list';
+import type { ReportsQuery, WindReport } from '@/hooks/use-reports';
+import { useSession } from '@/hooks/use-session';
+import { getErrorText } from '@/services/error-text';
+
+import { NoticeCard, SectionFallback } from './notice-card';
+import { ReportRow } from './report-row';
+
+export function RecentReports({ query }: { query: ReportsQuery }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useSession();
+
+  function getAuthorName({ author }: WindReport): string {
+    if (user && author?.id === user.id) return t('report.list.you');
+    return author?.displayName ?? t('report.list.anonymous');
+  }
+
+  if (!query.data) return <SectionFallback query={query} />;
+  if (query.data.length === 0) {
+    return (
+      <NoticeCard
+        icon={Wind}
+        title={t('report.list.emptyTitle')}
+        message={t('report.list.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {query.data.map((report) => (
+          <ReportRow key={report.id} report={report} authorName={getAuthorName(report)} />
+        ))}
+      </ListGroup>
+      {query.isFetchNextPageError && <FieldError message={getErrorText(query.error, t)} />}
+      {query.hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t('report.list.older')}
+          isLoading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { type CheckInRecord, isRecordRetained, updateCheckInRecords } from '@/domain/rating-prompt';
+import { checkInRecordStore, saveCheckInRecords } from '@/services/reports/prompt-stores';
+
+import { useCurrentCheckIn } from './use-check-in';
+import { useNowMs } from './use-now-ms';
+import { useSession } from './use-session';
+
+/** Records each check-in and its end: a check-out, an expiry or a change of spot. Mount it once. */
+export function useCheckInRecorder(): void {
+  const userId = useSession().user?.id;
+  const checkIn = useCurrentCheckIn();
+
+  useEffect(() => {
+    if (!userId) return;
+    const change = { userId, checkIn, nowMs: Date.now() };
+    saveCheckInRecords(updateCheckInRecords(checkInRecordStore.getState(), change));
+  }, [userId, checkIn]);
+}
+
+export function useEndedCheckInRecords(): CheckInRecord[] {
+  const { user } = useSession();
+  const nowMs = useNowMs();
+  return useStore(checkInRecordStore).filter(
+    (record) => record.userId === user?.id && !record.isOpen && isRecordRetained(record, nowMs),
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { CACHE_POLICIES } from '@/services/query/cache-policies';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
+
+import { useApi } from './use-api';
+import { getSpotQueryKey } from './use-spot';
+import { getForecastQueryKey } from './use-spot-forecast';
+
+export type WindReport = ApiSchemas['WindReport'];
+export type ReportsQuery = UseInfiniteQueryResult<WindReport[]>;
+
+const PAGE_SIZE = 10;
+
+function getReportsQueryKey(spotId: string): QueryKey {
+  return ['reports', spotId];
+}
+
+/** `data` holds the reports of all loaded pages, newest first. */
+export function useReports(spotId: string, { isEnabled }: { isEnabled: boolean }): ReportsQuery {
+  const api = useApi();
+
+  return useInfiniteQuery({
+    ...CACHE_POLICIES.user,
+    queryKey: getReportsQueryKey(spotId),
+    queryFn: ({ pageParam, signal }) => {
+      const params = { path: { id: spotId }, query: { before: pageParam, limit: PAGE_SIZE } };
+      return unwrapResponse(api.GET('/spots/{id}/reports', { params, signal }));
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ reports, hasOlder }) => (hasOlder ? reports.at(-1)?.id : undefined),
+    select: ({ pages }) => pages.flatMap(({ reports }) => reports),
+    enabled: isEnabled,
+  });
+}
+
+/** Lists `report` at once, and refetches the spot's reports, status and report count. */
+export function cacheSentReport(queryClient: QueryClient, report: WindReport): void {
+  const queryKey = getReportsQueryKey(report.spotId);
+  queryClient.setQueryData<InfiniteData<ApiSchemas['ReportPage']>>(queryKey, (data) => {
+    if (!data) return undefined;
+    const pages = data.pages.map((page, index) => {
+      const otherReports = page.reports.filter(({ id }) => id !== report.id);
+      return { ...page, reports: index === 0 ? [report, ...otherReports] : otherReports };
+    });
+    return { ...data, pages };
+  });
+  void resynchronizeQueries(queryClient, queryKey);
+  void queryClient.invalidateQueries({ queryKey: getSpotQueryKey(report.spotId) });
+  void queryClient.invalidateQueries({ queryKey: getForecastQueryKey(report.spotId) });
+}
