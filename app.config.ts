@@ -5,8 +5,8 @@ const APP_ID = 'app.whitecap.mobile';
 const ICON_BACKGROUND_COLOR = '#FFC933';
 
 const LOCATION_PERMISSION_TEXTS = {
-  en: 'Whitecap uses your approximate location to recommend spots near you.',
-  de: 'Whitecap nutzt deinen ungefähren Standort, um dir Spots in deiner Nähe zu empfehlen.',
+  en: 'Whitecap uses your approximate location to recommend spots near you and to ask about the wind when you are at one.',
+  de: 'Whitecap nutzt deinen ungefähren Standort, um dir Spots in deiner Nähe zu empfehlen und dich am Spot nach dem Wind zu fragen.',
 };
 
 /** An empty variable counts as unset. */

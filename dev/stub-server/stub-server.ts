@@ -8,6 +8,8 @@ import { type CoreState, createCoreState } from './core';
 import { createEventStub, type EventState } from './event-stub';
 import { createFollowStub, type FollowState } from './follow-stub';
 import { createForecastStub, type ForecastState } from './forecast-stub';
+import { createRatingStub, type RatingState } from './rating-stub';
+import { createReportStub, type ReportState } from './report-stub';
 import { createSearchHandlers } from './search-stub';
 import { createStubApp } from './stub-app';
 
@@ -17,7 +19,9 @@ export type StubState = CoreState &
   FollowState &
   AccountState &
   ChatState &
-  CheckInState;
+  CheckInState &
+  ReportState &
+  RatingState;
 
 export interface StubServer {
   url: string;
@@ -34,6 +38,8 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
   const follows = createFollowStub(core, forecasts.state, checkIns.state.countCheckIns);
   const accounts = createAccountStub(core, follows.state);
   const chat = createChatStub(core, events.state);
+  const reports = createReportStub(core);
+  const ratings = createRatingStub(core, forecasts.state);
 
   const app = createStubApp(core.switches, {
     ...forecasts.handlers,
@@ -41,6 +47,8 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
     ...accounts.handlers,
     ...chat.handlers,
     ...checkIns.handlers,
+    ...reports.handlers,
+    ...ratings.handlers,
     ...createSearchHandlers(core),
   });
   const httpServer = app.listen(port, host);
@@ -57,6 +65,8 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
       ...accounts.state,
       ...chat.state,
       ...checkIns.state,
+      ...reports.state,
+      ...ratings.state,
     },
     async close() {
       events.close();

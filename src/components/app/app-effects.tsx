@@ -1,9 +1,13 @@
+import { useCheckInRecorder } from '@/hooks/use-check-in-records';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
 import { useProfileSync } from '@/hooks/use-profile-sync';
+import { useReportSender } from '@/hooks/use-report-sender';
 
 /** Runs the hooks that belong to no screen. Mounted after onboarding, beside the navigator. */
 export function AppEffects(): null {
   useExpiredSessionRedirect();
   useProfileSync();
+  useReportSender();
+  useCheckInRecorder();
   return null;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FeedbackPrompts } from '@/components/report/feedback-prompts';
 import { SceneScreen } from '@/components/scene/scene-screen';
 import { Card } from '@/components/ui/card';
 import { QueryBanner } from '@/components/ui/query-banner';
@@ -44,6 +45,7 @@ export function MySpotsScreen(): ReactNode {
       onRefresh={() => query.refetch()}
     >
       <OutlookCard outlook={outlook} query={query} />
+      <FeedbackPrompts knownSpots={query.data.follows.map(({ spot }) => spot)} />
       {outlook.kind === 'empty' ? (
         <PopularSpots />
       ) : (

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { LegalLinks } from '@/components/legal/legal-links';
 import { Button } from '@/components/ui/button';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
-import { SPACING } from '@/constants/theme';
 
 import { SceneCard } from './scene-card';
 import { StepScreen } from './step-screen';
@@ -40,27 +38,7 @@ export function DisclaimerStep(): ReactNode {
           <Text>{t('onboarding.welcome.disclaimer')}</Text>
         </ListRow>
       </SceneCard>
-      <View style={styles.links}>
-        {(['safety', 'privacy', 'terms'] as const).map((page) => (
-          <TextLink
-            key={page}
-            isSmall
-            label={t(`legal.${page}.title`)}
-            onPress={() => {
-              router.navigate(`/legal/${page}`);
-            }}
-          />
-        ))}
-      </View>
+      <LegalLinks pages={['safety', 'privacy', 'terms']} />
     </StepScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    columnGap: SPACING.xl,
-  },
-});

@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { device } from '../../../test/fake-device';
+import { pressButton } from '../../../test/press-button';
 import { renderApp } from '../../../test/render-app';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('opens a new installation on the disclaimer, even from a deep link', async () => {
   await renderApp({ route: '/settings', settings: null });

@@ -41,7 +41,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Standort und Gewicht',
-        body: 'Der Standort ist freiwillig. Er geht an unseren Server, um Spots in deiner Nähe zu finden, und wird nicht in deinem Profil gespeichert. Dein Körpergewicht bleibt auf deinem Handy.',
+        body: 'Der Standort ist freiwillig. Er geht an unseren Server, um Spots in deiner Nähe zu finden, und wird nicht in deinem Profil gespeichert. Dein Handy prüft außerdem, ob du an einem Spot bist, um nach dem Wind zu fragen; dabei wird nichts gesendet. Dein Körpergewicht bleibt auf deinem Handy.',
       },
       {
         title: 'Andere Unternehmen',

@@ -39,7 +39,7 @@ export const legal = {
       },
       {
         title: 'Location and weight',
-        body: 'Location is optional. It is sent to our server to find spots near you and is not saved to your profile. Your body weight stays on your phone.',
+        body: 'Location is optional. It is sent to our server to find spots near you and is not saved to your profile. Your phone also checks whether you are at a spot, to ask about the wind; that check sends nothing. Your body weight stays on your phone.',
       },
       {
         title: 'Other companies',
