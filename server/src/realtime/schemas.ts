@@ -49,6 +49,10 @@ export const serverEventSchema = z
     z
       .object({ type: z.literal('flagsChanged'), spotId: uuidSchema })
       .meta({ description: 'Sent to authenticated moderators only.' }),
+    z.object({ type: z.literal('alertsDue') }).meta({
+      description:
+        'The user has alerts to claim. They are not in the event, so only one device shows each.',
+    }),
   ])
   .meta({ id: 'ServerEvent' });
 export type ServerEvent = z.infer<typeof serverEventSchema>;
