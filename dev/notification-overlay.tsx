@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppRegistry, StyleSheet, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/column';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list';
+import { SPACING } from '@/constants/theme';
+import { ThemeProvider } from '@/hooks/use-theme';
+
+import type { FakePushGateway } from './fake-push-gateway';
+
+declare global {
+  /** Lets the debugger's console and end-to-end tests control the fake. */
+  var whitecapPushGateway: FakePushGateway | undefined;
+}
+
+function NotificationList({ gateway }: { gateway: FakePushGateway }): ReactNode {
+  const { t } = useTranslation();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const notifications = useStore(gateway.store, (state) => state.notifications);
+  if (notifications.length === 0) return null;
+
+  return (
+    <ThemeProvider scheme={scheme}>
+      <View style={styles.overlay}>
+        <Column>
+          {notifications.map((notification) => (
+            <Card key={notification.id} isFlush>
+              <ListRow
+                title={notification.title}
+                titleVariant="strong"
+                subtitle={notification.body}
+                onPress={() => {
+                  gateway.tapNotification(notification);
+                }}
+                action={
+                  <IconButton
+                    icon={X}
+                    variant="plain"
+                    label={t('common.actions.close')}
+                    onPress={() => {
+                      gateway.dismissNotification(notification.id);
+                    }}
+                  />
+                }
+              />
+            </Card>
+          ))}
+        </Column>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+/** Draws the fake's notifications above the app. Must be called before `registerApp`. */
+export function registerNotificationOverlay(gateway: FakePushGateway): void {
+  function NotificationOverlay({ children }: { children: ReactNode }): ReactNode {
+    return (
+      <View style={styles.root}>
+        {children}
+        <NotificationList gateway={gateway} />
+      </View>
+    );
+  }
+
+  globalThis.whitecapPushGateway = gateway;
+  AppRegistry.setWrapperComponentProvider(() => NotificationOverlay);
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    top: (initialWindowMetrics?.insets.top ?? 0) + SPACING.md,
+    left: 0,
+    right: 0,
+  },
+});

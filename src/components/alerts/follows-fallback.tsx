@@ -1,0 +1,62 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconCircle } from '@/components/ui/icon-circle';
+import { ListRow } from '@/components/ui/list';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { TextLink } from '@/components/ui/text-link';
+import { SPACING } from '@/constants/theme';
+import { getErrorText } from '@/services/error-text';
+
+/** Stands in for the spot rows when there are none: empty, failed or loading. */
+export function FollowsFallback({ query }: { query: UseQueryResult }): ReactNode {
+  const { t } = useTranslation();
+
+  if (query.data) {
+    return (
+      <ListRow
+        title={t('alerts.noFollows.title')}
+        titleVariant="strong"
+        subtitle={t('alerts.noFollows.subtitle')}
+        leading={<IconCircle icon={Heart} />}
+        onPress={() => {
+          router.navigate('/search');
+        }}
+      />
+    );
+  }
+
+  if (query.error) {
+    return (
+      <ListRow
+        title={t('alerts.loadFailed')}
+        titleVariant="strong"
+        subtitle={getErrorText(query.error, t)}
+      >
+        <TextLink
+          label={t('common.actions.retry')}
+          onPress={() => void query.refetch()}
+          style={styles.retry}
+        />
+      </ListRow>
+    );
+  }
+
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton>
+        <SkeletonBlock height={28} />
+        <SkeletonBlock height={28} />
+      </Skeleton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  retry: { alignSelf: 'flex-start' },
+  skeleton: { padding: SPACING.gutter },
+});

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { GRADES } from '@/domain/grade';
+
+import { type ApiClient, type ApiSchemas, unwrapResponse } from '../api/api-client';
+import { createPersistedStore } from '../storage/persisted-store';
+
+type AlertPresenter = (alert: ApiSchemas['Alert']) => Promise<void>;
+
+/** The alerts that this device has shown and that the server may not have recorded yet. */
+const unacknowledgedStore = createPersistedStore({
+  name: 'unacknowledged-alerts',
+  version: 1,
+  schema: z.array(z.object({ id: z.uuid(), grade: z.enum(GRADES) })),
+  getDefaultState: () => [],
+});
+
+let lastDelivery: Promise<unknown> = Promise.resolve();
+
+/** A full disk must not stop delivery, and the store keeps `alerts` in memory. */
+async function saveUnacknowledged(alerts: ApiSchemas['AlertAcknowledgement'][]): Promise<void> {
+  await unacknowledgedStore.saveState(alerts).catch((error: unknown) => {
+    console.warn('Could not store the unacknowledged alerts', error);
+  });
+}
+
+async function sendAcknowledgements(api: ApiClient): Promise<void> {
+  const alerts = unacknowledgedStore.getState();
+  if (alerts.length === 0) return;
+  await unwrapResponse(api.POST('/me/alerts/acknowledgements', { body: { alerts } }));
+  await saveUnacknowledged([]);
+}
+
+async function runDelivery(api: ApiClient, showAlert: AlertPresenter): Promise<void> {
+  // The claim would otherwise return the alerts whose acknowledgement failed in an earlier run.
+  await sendAcknowledgements(api);
+  const { alerts } = await unwrapResponse(api.POST('/me/alerts/claims'));
+  for (const alert of alerts) {
+    await showAlert(alert);
+    const { id, grade } = alert;
+    await saveUnacknowledged([...unacknowledgedStore.getState(), { id, grade }]);
+  }
+  await sendAcknowledgements(api);
+}
+
+/**
+ * Claims the due alerts and passes each to `showAlert` once. Calls run one after another, because
+ * the server returns the same alerts to concurrent claims of one device.
+ */
+export function deliverAlerts(api: ApiClient, showAlert: AlertPresenter): Promise<void> {
+  const delivery = lastDelivery.then(() => runDelivery(api, showAlert));
+  lastDelivery = Promise.allSettled([delivery]);
+  return delivery;
+}

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { type Grade, GRADES } from '@/domain/grade';
+
+import { createPersistedStore } from '../storage/persisted-store';
+
+/** The chosen minimum grade. The server stores it only on the follows that have alerts. */
+export const alertGradeStore = createPersistedStore<Grade>({
+  name: 'alert-grade',
+  version: 1,
+  schema: z.enum(GRADES),
+  getDefaultState: () => 'good',
+});
