@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { GoogleMapView } from '@/components/map/google-map-view';
 import { createDeviceSignIn } from '@/components/sign-in/device-sign-in';
 import { registerApp } from '@/register-app';
+import { defineAlertTask } from '@/services/alerts/alert-task';
+import { createDevicePushGateway } from '@/services/alerts/device-push-gateway';
 import { buildConfig } from '@/services/build-config';
 import { setNativeTheme } from '@/services/native-theme';
 import { secureTokenStorage } from '@/services/secure-token-storage';
@@ -12,9 +14,13 @@ import { secureTokenStorage } from '@/services/secure-token-storage';
 const { apiBaseUrl } = buildConfig;
 if (!apiBaseUrl) throw new Error('WHITECAP_API_URL was not set when the app was built');
 
+const serverAccess = { apiBaseUrl, tokenStorage: secureTokenStorage };
+const pushGateway = createDevicePushGateway(serverAccess);
+
+defineAlertTask({ ...serverAccess, pushGateway });
 registerApp({
-  apiBaseUrl,
-  tokenStorage: secureTokenStorage,
+  ...serverAccess,
+  pushGateway,
   setNativeTheme,
   // Mounting the map without a key crashes on Android.
   MapView: buildConfig.googleMapsPlatforms.includes(Platform.OS) ? GoogleMapView : null,

@@ -7,15 +7,24 @@ import { setNativeTheme } from '@/services/native-theme';
 import { secureTokenStorage } from '@/services/secure-token-storage';
 
 import { browserTokenStorage } from './browser-token-storage';
+import { createFakePushGateway } from './fake-push-gateway';
 import { DevMapView } from './map-view';
+import { registerNotificationOverlay } from './notification-overlay';
 import { getDevApiBaseUrl } from './server-address';
 import { testIdentitySignIn } from './test-identity-sign-in';
 
 const isBrowser = Platform.OS === 'web';
 
-registerApp({
+const serverAccess = {
   apiBaseUrl: getDevApiBaseUrl(),
   tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
+};
+const pushGateway = createFakePushGateway(serverAccess);
+
+registerNotificationOverlay(pushGateway);
+registerApp({
+  ...serverAccess,
+  pushGateway,
   setNativeTheme: isBrowser ? () => undefined : setNativeTheme,
   MapView: DevMapView,
   platformSignIn: testIdentitySignIn,

@@ -9,6 +9,7 @@ import type { Settings } from '@/domain/settings';
 import { AppServicesContext } from '@/hooks/use-app-services';
 import type { AppServices } from '@/services/app-services';
 
+import { createFakePushGateway } from '../dev/fake-push-gateway';
 import { createStubSession } from '../dev/stub-server/core';
 import { startStubServer, type StubServer } from '../dev/stub-server/stub-server';
 import { testIdentitySignIn } from '../dev/test-identity-sign-in';
@@ -36,9 +37,10 @@ afterEach(async () => {
 });
 
 function buildServices(apiBaseUrl: string, token?: string): AppServices {
+  const serverAccess = { apiBaseUrl, tokenStorage: createMemoryTokenStorage(token) };
   return {
-    apiBaseUrl,
-    tokenStorage: createMemoryTokenStorage(token),
+    ...serverAccess,
+    pushGateway: createFakePushGateway(serverAccess),
     setNativeTheme: () => undefined,
     MapView: FakeMapView,
     platformSignIn: testIdentitySignIn,

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
 import { createAccountStub, type AccountState } from './account-stub';
+import { createAlertStub, type AlertState } from './alert-stub';
 import { createChatStub, type ChatState } from './chat-stub';
 import { createCheckInStub, type CheckInState } from './check-in-stub';
 import { type CoreState, createCoreState } from './core';
@@ -21,7 +22,8 @@ export type StubState = CoreState &
   ChatState &
   CheckInState &
   ReportState &
-  RatingState;
+  RatingState &
+  AlertState;
 
 export interface StubServer {
   url: string;
@@ -40,6 +42,7 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
   const chat = createChatStub(core, events.state);
   const reports = createReportStub(core);
   const ratings = createRatingStub(core, forecasts.state);
+  const alerts = createAlertStub(core, follows.state);
 
   const app = createStubApp(core.switches, {
     ...forecasts.handlers,
@@ -49,6 +52,7 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
     ...checkIns.handlers,
     ...reports.handlers,
     ...ratings.handlers,
+    ...alerts.handlers,
     ...createSearchHandlers(core),
   });
   const httpServer = app.listen(port, host);
@@ -67,6 +71,7 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
       ...checkIns.state,
       ...reports.state,
       ...ratings.state,
+      ...alerts.state,
     },
     async close() {
       events.close();

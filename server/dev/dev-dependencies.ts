@@ -9,6 +9,7 @@ import { createOptionalClients } from '../src/optional-clients.ts';
 import { createDevMailClient } from './auth/dev-mail-client.ts';
 import { testIdTokenClient } from './auth/test-id-token-client.ts';
 import { DEV_DATABASE_URL } from './databases.ts';
+import { testReceiptClient } from './test-receipt-client.ts';
 import { createSampleWeatherClient } from './weather/sample-weather-client.ts';
 
 const DEV_ENVIRONMENT = {
@@ -38,6 +39,7 @@ export function createDevDependencies(
       : createSampleWeatherClient({ clock }),
     mail: createDevMailClient(console.log),
     idTokens: testIdTokenClient,
+    receipts: testReceiptClient,
     ...createOptionalClients(config),
   };
 }

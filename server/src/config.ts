@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { receiptConfigSchema } from './clients/receipts/receipt-config.ts';
 import { resolveInvocationPath } from './invocation-path.ts';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -24,6 +25,7 @@ export const configSchema = z.object({
   HOST: z.string().optional(),
   APPLE_CLIENT_IDS: listSchema,
   GOOGLE_CLIENT_IDS: listSchema,
+  ...receiptConfigSchema.shape,
   AI_API_URL: httpUrlSchema.optional(),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
@@ -47,6 +49,11 @@ export const commonConfigSchema = configSchema.omit({
   MAIL_FROM: true,
   APPLE_CLIENT_IDS: true,
   GOOGLE_CLIENT_IDS: true,
+  STORE_APP_ID: true,
+  PRO_PRODUCT_ID: true,
+  APPLE_ROOT_CERTIFICATE_FILE: true,
+  APPLE_ACCEPT_SANDBOX: true,
+  GOOGLE_PLAY_PUBLIC_KEY: true,
 });
 export type Config = z.infer<typeof commonConfigSchema>;
 

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { AiClient } from './clients/ai-client.ts';
 import type { IdTokenClient } from './clients/id-token-client.ts';
 import type { MailClient } from './clients/mail-client.ts';
+import type { ReceiptClient } from './clients/receipts/receipt-client.ts';
 import type { WeatherClient } from './clients/weather-client.ts';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
@@ -23,6 +24,7 @@ export interface ExternalDependencies {
   weather: WeatherClient;
   mail: MailClient;
   idTokens: IdTokenClient;
+  receipts: ReceiptClient;
   ai: AiClient | null;
 }
 

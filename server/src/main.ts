@@ -1,6 +1,7 @@
 import { createIdTokenClient } from './clients/id-token-client.ts';
 import { createSmtpClient } from './clients/mail-client.ts';
 import { createOpenMeteoClient } from './clients/open-meteo-client.ts';
+import { createReceiptClient } from './clients/receipts/receipt-client.ts';
 import { configSchema, parseConfig } from './config.ts';
 import { createDependencies } from './dependencies.ts';
 import { systemClock } from './domain/time.ts';
@@ -24,6 +25,7 @@ runEntryPoint(async () => {
       clock: systemClock,
       clientIds: { apple: config.APPLE_CLIENT_IDS, google: config.GOOGLE_CLIENT_IDS },
     }),
+    receipts: createReceiptClient(config),
     ...createOptionalClients(config),
   });
 

@@ -2,6 +2,7 @@ import type { ThemeSetting } from '@/domain/settings';
 
 import type { MapView } from './map-view';
 import type { PlatformSignIn } from './platform-sign-in';
+import type { PushGateway } from './push-gateway';
 import type { TokenStorage } from './token-storage';
 
 /** Everything that differs between the production entry, the dev entry and tests. */
@@ -15,4 +16,5 @@ export interface AppServices {
   MapView: MapView | null;
   /** Null when this build offers e-mail sign-in only. */
   platformSignIn: PlatformSignIn | null;
+  pushGateway: PushGateway;
 }

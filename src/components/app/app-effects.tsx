@@ -1,3 +1,5 @@
+import { useAlertDelivery } from '@/hooks/use-alert-delivery';
+import { useAlertLinks } from '@/hooks/use-alert-links';
 import { useCheckInRecorder } from '@/hooks/use-check-in-records';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
 import { useProfileSync } from '@/hooks/use-profile-sync';
@@ -9,5 +11,7 @@ export function AppEffects(): null {
   useProfileSync();
   useReportSender();
   useCheckInRecorder();
+  useAlertDelivery();
+  useAlertLinks();
   return null;
 }

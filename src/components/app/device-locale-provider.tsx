@@ -1,15 +1,14 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { type ReactNode, useEffect } from 'react';
 
+import { selectClockSettings } from '@/domain/clock-settings';
 import { selectAppLocale } from '@/domain/language';
 import { LocaleContext } from '@/hooks/use-app-locale';
 import { i18n } from '@/services/i18n';
 
 export function DeviceLocaleProvider({ children }: { children: ReactNode }): ReactNode {
   const { language, languageTag } = selectAppLocale(useLocales());
-  const [calendar] = useCalendars();
-  const is24Hour = calendar.uses24hourClock ?? true;
-  const deviceTimeZone = calendar.timeZone ?? 'UTC';
+  const { is24Hour, deviceTimeZone } = selectClockSettings(useCalendars());
 
   // Android changes the language without restarting the app.
   useEffect(() => {

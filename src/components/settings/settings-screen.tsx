@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '@/components/account/account-section';
+import { AlertsSection } from '@/components/alerts/alerts-section';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactNode {
       <ListGroup>
         <BodyWeightRow />
       </ListGroup>
+      <AlertsSection />
       <AccountSection />
       <AboutSection />
     </Screen>
