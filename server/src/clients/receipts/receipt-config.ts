@@ -1,0 +1,47 @@
+import { createPublicKey, type KeyObject, X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { z } from 'zod';
+
+import { resolveInvocationPath } from '../../invocation-path.ts';
+
+function readCertificate(path: string): X509Certificate {
+  return new X509Certificate(readFileSync(resolveInvocationPath(path)));
+}
+
+function parsePublicKey(base64Der: string): KeyObject {
+  return createPublicKey({ key: Buffer.from(base64Der, 'base64'), format: 'der', type: 'spki' });
+}
+
+/** Reports `message` for a value on which `convertValue` throws. */
+function createConversionSchema<Output>(
+  convertValue: (text: string) => Output,
+  message: string,
+): z.ZodType<Output> {
+  return z
+    .string()
+    .trim()
+    .transform((text, context) => {
+      try {
+        return convertValue(text);
+      } catch {
+        context.addIssue(message);
+        return z.NEVER;
+      }
+    });
+}
+
+export const receiptConfigSchema = z.object({
+  STORE_APP_ID: z.string().trim().default('app.whitecap.mobile'),
+  PRO_PRODUCT_ID: z.string().trim().default('whitecap_pro'),
+  APPLE_ROOT_CERTIFICATE_FILE: createConversionSchema(
+    readCertificate,
+    'Expected the path of a readable DER or PEM certificate',
+  ).optional(),
+  APPLE_ACCEPT_SANDBOX: z.stringbool().default(true),
+  GOOGLE_PLAY_PUBLIC_KEY: createConversionSchema(
+    parsePublicKey,
+    'Expected the base64 licence key from Play Console',
+  ).optional(),
+});
+export type ReceiptConfig = z.infer<typeof receiptConfigSchema>;
