@@ -1,4 +1,4 @@
-CREATE TABLE jobs (
+CREATE TABLE IF NOT EXISTS jobs (
   name VARCHAR(64) NOT NULL PRIMARY KEY,
   -- Start time of the latest run that completed.
   last_run_at DATETIME(3) NULL

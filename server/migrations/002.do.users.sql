@@ -1,4 +1,4 @@
-CREATE TABLE users (
+CREATE TABLE IF NOT EXISTS users (
   id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   email VARCHAR(254) COLLATE utf8mb4_bin NULL UNIQUE,
   display_name VARCHAR(40) NULL,
@@ -12,7 +12,7 @@ CREATE TABLE users (
   created_at DATETIME(3) NOT NULL
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE sessions (
+CREATE TABLE IF NOT EXISTS sessions (
   id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   user_id CHAR(36) CHARACTER SET ascii NOT NULL,
   expires_at DATETIME(3) NOT NULL,
@@ -20,7 +20,7 @@ CREATE TABLE sessions (
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE platform_identities (
+CREATE TABLE IF NOT EXISTS platform_identities (
   provider ENUM('apple', 'google') NOT NULL,
   subject VARCHAR(255) COLLATE utf8mb4_bin NOT NULL,
   user_id CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -28,7 +28,7 @@ CREATE TABLE platform_identities (
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE sign_in_codes (
+CREATE TABLE IF NOT EXISTS sign_in_codes (
   email_hash CHAR(64) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   code_hash CHAR(64) CHARACTER SET ascii NOT NULL,
   attempt_count INT NOT NULL DEFAULT 0,
@@ -36,13 +36,13 @@ CREATE TABLE sign_in_codes (
   INDEX (expires_at)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE sign_in_nonces (
+CREATE TABLE IF NOT EXISTS sign_in_nonces (
   nonce CHAR(64) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   expires_at DATETIME(3) NOT NULL,
   INDEX (expires_at)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE rate_limits (
+CREATE TABLE IF NOT EXISTS rate_limits (
   -- Keyed hash of an e-mail address or of a client's IP address.
   key_hash CHAR(64) CHARACTER SET ascii NOT NULL,
   name VARCHAR(40) CHARACTER SET ascii NOT NULL,

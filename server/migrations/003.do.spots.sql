@@ -1,4 +1,4 @@
-CREATE TABLE spots (
+CREATE TABLE IF NOT EXISTS spots (
   id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   slug VARCHAR(80) NOT NULL UNIQUE,
   name VARCHAR(100) NOT NULL,
@@ -28,7 +28,7 @@ CREATE TABLE spots (
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- Normalised names and keywords. A search reads only the index range of each word's prefix.
-CREATE TABLE spot_search_terms (
+CREATE TABLE IF NOT EXISTS spot_search_terms (
   term VARCHAR(160) COLLATE utf8mb4_bin NOT NULL,
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   priority SMALLINT NOT NULL,

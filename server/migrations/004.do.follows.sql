@@ -1,9 +1,9 @@
 -- A guest's row is locked while the follow limit is checked, as the users row is for an account.
-CREATE TABLE guests (
+CREATE TABLE IF NOT EXISTS guests (
   device_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE follows (
+CREATE TABLE IF NOT EXISTS follows (
   -- Ascending in the order of following.
   id BIGINT NOT NULL AUTO_INCREMENT PRIMARY KEY,
   user_id CHAR(36) CHARACTER SET ascii NULL,

@@ -1,4 +1,4 @@
-CREATE TABLE wind_reports (
+CREATE TABLE IF NOT EXISTS wind_reports (
   id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   user_id CHAR(36) CHARACTER SET ascii NULL,
@@ -15,7 +15,7 @@ CREATE TABLE wind_reports (
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE SET NULL
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE forecast_ratings (
+CREATE TABLE IF NOT EXISTS forecast_ratings (
   id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   user_id CHAR(36) CHARACTER SET ascii NULL,

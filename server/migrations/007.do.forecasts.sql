@@ -1,5 +1,5 @@
 -- Every writer of a spot's forecast locks this row first.
-CREATE TABLE forecast_states (
+CREATE TABLE IF NOT EXISTS forecast_states (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   -- Changes with every write, and keys the cached responses of all instances.
   version CHAR(36) CHARACTER SET ascii NULL,
@@ -9,7 +9,7 @@ CREATE TABLE forecast_states (
   FOREIGN KEY (spot_id) REFERENCES spots (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE model_runs (
+CREATE TABLE IF NOT EXISTS model_runs (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   source JSON NOT NULL,
   fetched_at DATETIME(3) NOT NULL,
@@ -21,7 +21,7 @@ CREATE TABLE model_runs (
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- The day-ahead values that learning pairs with observations.
-CREATE TABLE archived_model_hours (
+CREATE TABLE IF NOT EXISTS archived_model_hours (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   time DATETIME(3) NOT NULL,
   values_by_model JSON NOT NULL,
@@ -29,7 +29,7 @@ CREATE TABLE archived_model_hours (
   FOREIGN KEY (spot_id) REFERENCES spots (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE forecasts (
+CREATE TABLE IF NOT EXISTS forecasts (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   sport ENUM('windsurf', 'kitesurf', 'wingfoil') NOT NULL,
   -- When the weather was fetched.
@@ -43,7 +43,7 @@ CREATE TABLE forecasts (
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- A row is replaced by each forecast until its end_time, and never changes afterwards.
-CREATE TABLE session_windows (
+CREATE TABLE IF NOT EXISTS session_windows (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   sport ENUM('windsurf', 'kitesurf', 'wingfoil') NOT NULL,
   start_time DATETIME(3) NOT NULL,
@@ -67,7 +67,7 @@ CREATE TABLE session_windows (
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- A row is replaced, and its AI text discarded, when its facts change.
-CREATE TABLE summaries (
+CREATE TABLE IF NOT EXISTS summaries (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   sport ENUM('windsurf', 'kitesurf', 'wingfoil') NOT NULL,
   language ENUM('en', 'de') NOT NULL,

@@ -1,5 +1,5 @@
 -- The data behind a spot's factors. A spot without a row has factors of 1.
-CREATE TABLE spot_terrain (
+CREATE TABLE IF NOT EXISTS spot_terrain (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   -- 'bundled' comes from data/terrain-factors.json and 'computed' from the operator's rasters.
   origin ENUM('bundled', 'computed') NOT NULL,
@@ -8,7 +8,7 @@ CREATE TABLE spot_terrain (
   FOREIGN KEY (spot_id) REFERENCES spots (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE terrain_factors (
+CREATE TABLE IF NOT EXISTS terrain_factors (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   direction_sector SMALLINT NOT NULL CHECK (direction_sector BETWEEN 0 AND 35),
   factor DOUBLE NOT NULL CHECK (factor BETWEEN 0 AND 1),

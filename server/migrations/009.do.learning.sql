@@ -1,5 +1,5 @@
 -- The latest re-fit of a spot. Its model mix and variant are columns of `spots`.
-CREATE TABLE spot_fits (
+CREATE TABLE IF NOT EXISTS spot_fits (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   correction JSON NULL,
   -- Cross-validated loss in knots by variant id.
@@ -13,7 +13,7 @@ CREATE TABLE spot_fits (
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- One row per hour; `time` is the start of the hour.
-CREATE TABLE station_observations (
+CREATE TABLE IF NOT EXISTS station_observations (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   time DATETIME(3) NOT NULL,
   wind_kt DOUBLE NOT NULL,

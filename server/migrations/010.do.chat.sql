@@ -1,12 +1,12 @@
 -- Sending or hiding a message increments the revision and holds this row's lock until the commit,
 -- so the changes of one chat become visible in the order of their revisions.
-CREATE TABLE chat_revisions (
+CREATE TABLE IF NOT EXISTS chat_revisions (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   revision BIGINT NOT NULL,
   FOREIGN KEY (spot_id) REFERENCES spots (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE chat_messages (
+CREATE TABLE IF NOT EXISTS chat_messages (
   id CHAR(36) CHARACTER SET ascii NOT NULL UNIQUE,
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   -- The chat revision that added the message.
@@ -24,7 +24,7 @@ CREATE TABLE chat_messages (
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE SET NULL
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE message_flags (
+CREATE TABLE IF NOT EXISTS message_flags (
   message_id CHAR(36) CHARACTER SET ascii NOT NULL,
   user_id CHAR(36) CHARACTER SET ascii NOT NULL,
   PRIMARY KEY (message_id, user_id),
@@ -32,7 +32,7 @@ CREATE TABLE message_flags (
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
-CREATE TABLE user_blocks (
+CREATE TABLE IF NOT EXISTS user_blocks (
   user_id CHAR(36) CHARACTER SET ascii NOT NULL,
   blocked_user_id CHAR(36) CHARACTER SET ascii NOT NULL,
   PRIMARY KEY (user_id, blocked_user_id),

@@ -1,4 +1,4 @@
-CREATE TABLE check_ins (
+CREATE TABLE IF NOT EXISTS check_ins (
   id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
   user_id CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -16,7 +16,7 @@ CREATE TABLE check_ins (
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- Numbers the published counts of a spot, so that a client can discard one that arrives late.
-CREATE TABLE occupancy_revisions (
+CREATE TABLE IF NOT EXISTS occupancy_revisions (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   revision BIGINT NOT NULL,
   FOREIGN KEY (spot_id) REFERENCES spots (id)

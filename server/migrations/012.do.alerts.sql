@@ -1,12 +1,12 @@
 -- Sign-out, expiry and deletion remove the session, and with it the registration.
-CREATE TABLE alert_devices (
+CREATE TABLE IF NOT EXISTS alert_devices (
   session_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   token CHAR(36) CHARACTER SET ascii NOT NULL,
   FOREIGN KEY (session_id) REFERENCES sessions (id) ON DELETE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
 -- A row holds no window, because each delivery reads the current one.
-CREATE TABLE alerts (
+CREATE TABLE IF NOT EXISTS alerts (
   id CHAR(36) CHARACTER SET ascii NOT NULL UNIQUE,
   user_id CHAR(36) CHARACTER SET ascii NOT NULL,
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL,

@@ -3,13 +3,17 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createApp } from './app.ts';
+import { createDatabase } from './db/database.ts';
 import type { Dependencies } from './dependencies.ts';
 import type { Job } from './jobs/job.ts';
 import { startScheduler } from './jobs/scheduler.ts';
 import { attachEventServer } from './realtime/event-server.ts';
 
-const DRAIN_TIMEOUT_MS = 10_000;
+/** Above the query timeout, and below the 10 s after which Docker sends SIGKILL. */
+const DRAIN_TIMEOUT_MS = 6000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+/** For the statements of all jobs. Each running job holds one more connection for its lock. */
+const JOB_CONNECTION_COUNT = 8;
 
 export interface RunningServer {
   port: number;
@@ -27,7 +31,9 @@ export async function startServer(
   const httpServer = createServer(requestListener);
   const closeEventServer = attachEventServer(httpServer, dependencies);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
-  const stopScheduler = startScheduler(dependencies, jobs);
+  // With separate pools, jobs and requests never wait for each other's connections.
+  const jobDatabase = createDatabase(config.DATABASE_URL, jobs.length + JOB_CONNECTION_COUNT);
+  const stopScheduler = startScheduler({ ...dependencies, database: jobDatabase }, jobs);
 
   async function drainConnections(): Promise<void> {
     // A keep-alive connection stays open after its last response unless it is closed when idle.
@@ -47,7 +53,8 @@ export async function startServer(
       await drainConnections();
       await backgroundTasks.waitForTasks();
       await eventBus.close();
-      await database.end();
+      // Closing a pool rejects while MySQL is unreachable, which is no failure of the shutdown.
+      await Promise.allSettled([database.end(), jobDatabase.end()]);
     },
   };
 }

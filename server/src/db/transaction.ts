@@ -1,4 +1,4 @@
-import type { Database, Queryable } from './database.ts';
+import { acquireConnection, type Database, executeStatement, type Queryable } from './database.ts';
 import { isDeadlockError } from './errors.ts';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -9,14 +9,14 @@ async function attemptTransaction<Result>(
   database: Database,
   callback: TransactionCallback<Result>,
 ): Promise<Result> {
-  const connection = await database.getConnection();
+  const connection = await acquireConnection(database);
   try {
-    await connection.beginTransaction();
+    await executeStatement(connection, 'START TRANSACTION');
     const result = await callback(connection);
-    await connection.commit();
+    await executeStatement(connection, 'COMMIT');
     return result;
   } catch (error) {
-    await connection.rollback().catch(() => connection.destroy());
+    await executeStatement(connection, 'ROLLBACK').catch(() => connection.destroy());
     throw error;
   } finally {
     connection.release();

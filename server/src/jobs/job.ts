@@ -4,6 +4,8 @@ import { executeStatement, type Queryable, selectRow } from '../db/database.ts';
 import { runInTransaction } from '../db/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 
+const LOCK_CHECK_INTERVAL_MS = 1000;
+
 export interface Job {
   name: string;
   /** Cron pattern in UTC, at most once a minute. A run that was missed is made up for. */
@@ -25,6 +27,26 @@ function isJobDue(job: Job, lastRunAt: Date | null, now: Date): boolean {
 }
 
 /**
+ * The signal of `callback` aborts when the connection of `transaction`, and with it the lock, is
+ * lost. The checks also keep MySQL from closing that connection as idle.
+ */
+async function runWithLockCheck(
+  transaction: Queryable,
+  callback: (lockSignal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  const abortController = new AbortController();
+  const timer = setInterval(() => {
+    selectRow(transaction, 'SELECT 1').catch((error: unknown) => abortController.abort(error));
+  }, LOCK_CHECK_INTERVAL_MS);
+  try {
+    await callback(abortController.signal);
+    abortController.signal.throwIfAborted();
+  } finally {
+    clearInterval(timer);
+  }
+}
+
+/**
  * Runs `job` unless it is not due or another instance holds its row lock. The lock ends with the
  * connection, so a run that was killed, aborted or failed stays due.
  */
@@ -33,7 +55,7 @@ export async function runJobIfDue(
   job: Job,
   signal: AbortSignal,
 ): Promise<void> {
-  const { database, clock } = dependencies;
+  const { database, clock, logger } = dependencies;
   await registerJob(database, job.name);
   await runInTransaction(database, async (transaction) => {
     const claim = await selectRow<{ lastRunAt: Date | null }>(
@@ -44,11 +66,14 @@ export async function runJobIfDue(
     const startedAt = clock.getTime();
     if (!claim || !isJobDue(job, claim.lastRunAt, startedAt)) return;
 
-    await job.run(dependencies, signal);
+    await runWithLockCheck(transaction, (lockSignal) =>
+      job.run(dependencies, AbortSignal.any([signal, lockSignal])),
+    );
     if (signal.aborted) return;
     await executeStatement(transaction, 'UPDATE jobs SET last_run_at = ? WHERE name = ?', [
       startedAt,
       job.name,
     ]);
+    logger.debug({ job: job.name, startedAt }, 'Job finished');
   });
 }
