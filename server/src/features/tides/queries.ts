@@ -6,6 +6,7 @@ interface TideRevision {
   value: string;
 }
 
+/** Omits a spot whose edits were all reverted. */
 export async function selectLatestTideRevisions(
   queryable: Queryable,
   spotIds: readonly string[],
@@ -16,9 +17,10 @@ export async function selectLatestTideRevisions(
     `SELECT spot_id AS spotId, value
      FROM spot_detail_revisions
      JOIN (
-       SELECT MAX(id) AS id FROM spot_detail_revisions
-       WHERE spot_id IN (?) AND field = 'tide' GROUP BY spot_id
-     ) AS latest USING (id)`,
+       SELECT spot_id, field, MAX(revision) AS revision FROM spot_detail_revisions
+       WHERE spot_id IN (?) AND field = 'tide' GROUP BY spot_id, field
+     ) AS latest USING (spot_id, field, revision)
+     WHERE value IS NOT NULL`,
     [spotIds],
   );
 }

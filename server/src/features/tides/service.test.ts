@@ -7,9 +7,15 @@ import { getUsableTideRange, getUsableTideRanges } from './service.ts';
 
 const server = setUpTestServer();
 
-function insertRevision(spot, field, value) {
+function insertRevision(spot, field, value, revision = 1) {
   const editedAt = server.clock.getTime();
-  return insertRow(server, 'spot_detail_revisions', { spotId: spot.id, field, value, editedAt });
+  return insertRow(server, 'spot_detail_revisions', {
+    spotId: spot.id,
+    field,
+    value,
+    revision,
+    editedAt,
+  });
 }
 
 it('labels the seeded range as an estimate', async () => {
@@ -23,7 +29,7 @@ it('labels the seeded range as an estimate', async () => {
 it('prefers the latest tide revision to the estimate', async () => {
   const spot = await createSpot(server, { slug: 'cuxhaven-sahlenburg' });
   await insertRevision(spot, 'tide', '{"minM":1,"maxM":null}');
-  await insertRevision(spot, 'tide', '{"minM":2,"maxM":3.5}');
+  await insertRevision(spot, 'tide', '{"minM":2,"maxM":3.5}', 2);
   await insertRevision(spot, 'parking', 'Behind the dyke');
 
   const range = await getUsableTideRange(server.database, spot);
