@@ -1,4 +1,4 @@
-import { executeStatement, type Queryable, selectRow } from '../../db/database.ts';
+import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
 import { ProblemError } from '../../http/problem.ts';
 import type { Spot } from './schemas.ts';
 
@@ -11,6 +11,14 @@ export const SPOT_COLUMNS = `
 
 export function selectSpotById(queryable: Queryable, spotId: string): Promise<Spot | undefined> {
   return selectRow(queryable, `SELECT ${SPOT_COLUMNS} FROM spots WHERE id = ?`, [spotId]);
+}
+
+export async function selectSpotsByIds(
+  queryable: Queryable,
+  spotIds: readonly string[],
+): Promise<Spot[]> {
+  if (spotIds.length === 0) return [];
+  return selectRows(queryable, `SELECT ${SPOT_COLUMNS} FROM spots WHERE id IN (?)`, [spotIds]);
 }
 
 /** Throws 404 when no spot has `spotId`. */
