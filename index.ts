@@ -9,6 +9,7 @@ import { defineAlertTask } from '@/services/alerts/alert-task';
 import { createDevicePushGateway } from '@/services/alerts/device-push-gateway';
 import { buildConfig } from '@/services/build-config';
 import { setNativeTheme } from '@/services/native-theme';
+import { unavailableProBilling } from '@/services/pro-billing';
 import { secureTokenStorage } from '@/services/secure-token-storage';
 
 const { apiBaseUrl } = buildConfig;
@@ -25,4 +26,5 @@ registerApp({
   // Mounting the map without a key crashes on Android.
   MapView: buildConfig.googleMapsPlatforms.includes(Platform.OS) ? GoogleMapView : null,
   platformSignIn: createDeviceSignIn(buildConfig.googleWebClientId),
+  proBilling: unavailableProBilling,
 });

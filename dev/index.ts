@@ -10,6 +10,7 @@ import { browserTokenStorage } from './browser-token-storage';
 import { createFakePushGateway } from './fake-push-gateway';
 import { DevMapView } from './map-view';
 import { registerNotificationOverlay } from './notification-overlay';
+import { devProBilling } from './pro-billing';
 import { getDevApiBaseUrl } from './server-address';
 import { testIdentitySignIn } from './test-identity-sign-in';
 
@@ -28,4 +29,5 @@ registerApp({
   setNativeTheme: isBrowser ? () => undefined : setNativeTheme,
   MapView: DevMapView,
   platformSignIn: testIdentitySignIn,
+  proBilling: devProBilling,
 });

@@ -15,6 +15,7 @@ import { startStubServer, type StubServer } from '../dev/stub-server/stub-server
 import { testIdentitySignIn } from '../dev/test-identity-sign-in';
 import { device, notifyConnectivityListeners } from './fake-device';
 import { FakeMapView } from './fake-map-view';
+import { createFakeProBilling } from './fake-pro-billing';
 import { memoryAsyncStorage } from './memory-async-storage';
 import { createMemoryTokenStorage } from './memory-token-storage';
 import { buildStoredEntries } from './stored-entries';
@@ -44,6 +45,7 @@ function buildServices(apiBaseUrl: string, token?: string): AppServices {
     setNativeTheme: () => undefined,
     MapView: FakeMapView,
     platformSignIn: testIdentitySignIn,
+    proBilling: createFakeProBilling(),
   };
 }
 

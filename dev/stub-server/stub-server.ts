@@ -3,13 +3,16 @@ import type { AddressInfo } from 'node:net';
 
 import { createAccountStub, type AccountState } from './account-stub';
 import { createAlertStub, type AlertState } from './alert-stub';
+import { createBillingStub, type BillingState } from './billing-stub';
 import { createChatStub, type ChatState } from './chat-stub';
 import { createCheckInStub, type CheckInState } from './check-in-stub';
 import { type CoreState, createCoreState } from './core';
+import { createDetailStub, type DetailState } from './detail-stub';
 import { createEventStub, type EventState } from './event-stub';
 import { createFollowStub, type FollowState } from './follow-stub';
 import { createForecastStub, type ForecastState } from './forecast-stub';
 import { createRatingStub, type RatingState } from './rating-stub';
+import { createRecommendationHandlers } from './recommendation-stub';
 import { createReportStub, type ReportState } from './report-stub';
 import { createSearchHandlers } from './search-stub';
 import { createStubApp } from './stub-app';
@@ -23,7 +26,9 @@ export type StubState = CoreState &
   CheckInState &
   ReportState &
   RatingState &
-  AlertState;
+  AlertState &
+  BillingState &
+  DetailState;
 
 export interface StubServer {
   url: string;
@@ -43,6 +48,8 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
   const reports = createReportStub(core);
   const ratings = createRatingStub(core, forecasts.state);
   const alerts = createAlertStub(core, follows.state);
+  const billing = createBillingStub(core);
+  const details = createDetailStub(core);
 
   const app = createStubApp(core.switches, {
     ...forecasts.handlers,
@@ -53,7 +60,10 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
     ...reports.handlers,
     ...ratings.handlers,
     ...alerts.handlers,
+    ...billing.handlers,
+    ...details.handlers,
     ...createSearchHandlers(core),
+    ...createRecommendationHandlers(core, forecasts.state),
   });
   const httpServer = app.listen(port, host);
   events.attachToServer(httpServer);
@@ -72,6 +82,8 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
       ...reports.state,
       ...ratings.state,
       ...alerts.state,
+      ...billing.state,
+      ...details.state,
     },
     async close() {
       events.close();

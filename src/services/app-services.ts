@@ -2,6 +2,7 @@ import type { ThemeSetting } from '@/domain/settings';
 
 import type { MapView } from './map-view';
 import type { PlatformSignIn } from './platform-sign-in';
+import type { ProBilling } from './pro-billing';
 import type { PushGateway } from './push-gateway';
 import type { TokenStorage } from './token-storage';
 
@@ -16,5 +17,6 @@ export interface AppServices {
   MapView: MapView | null;
   /** Null when this build offers e-mail sign-in only. */
   platformSignIn: PlatformSignIn | null;
+  proBilling: ProBilling;
   pushGateway: PushGateway;
 }

@@ -2,6 +2,7 @@ import { useAlertDelivery } from '@/hooks/use-alert-delivery';
 import { useAlertLinks } from '@/hooks/use-alert-links';
 import { useCheckInRecorder } from '@/hooks/use-check-in-records';
 import { useExpiredSessionRedirect } from '@/hooks/use-expired-session-redirect';
+import { usePurchaseRecovery } from '@/hooks/use-pro-purchase';
 import { useProfileSync } from '@/hooks/use-profile-sync';
 import { useReportSender } from '@/hooks/use-report-sender';
 
@@ -9,6 +10,7 @@ import { useReportSender } from '@/hooks/use-report-sender';
 export function AppEffects(): null {
   useExpiredSessionRedirect();
   useProfileSync();
+  usePurchaseRecovery();
   useReportSender();
   useCheckInRecorder();
   useAlertDelivery();

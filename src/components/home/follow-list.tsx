@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AdBanner } from '@/components/ads/ad-banner';
 import { WeatherCredit } from '@/components/forecast/weather-credit';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLiveCheckInCounts } from '@/hooks/use-live-check-in-counts';
@@ -21,6 +22,7 @@ export function FollowList({ followList, hasUpdateFailed }: FollowListProps): Re
   const isLive = useIsOnline() && !hasUpdateFailed;
   const activeFollows = followList.follows.filter(({ isLocked }) => !isLocked);
   const spotIds = activeFollows.map(({ spotId }) => spotId);
+  const isAdBesideWarning = activeFollows.at(-1)?.days.some((day) => day.warningTypes.length > 0);
   useLiveCheckInCounts(spotIds);
   useForecastPrefetch(spotIds.slice(0, MAX_PREFETCH_COUNT));
 
@@ -35,6 +37,7 @@ export function FollowList({ followList, hasUpdateFailed }: FollowListProps): Re
       ))}
       <LockedFollows follows={followList.follows.filter(({ isLocked }) => isLocked)} />
       <WeatherCredit source={followList.source} />
+      {!isAdBesideWarning && <AdBanner />}
     </>
   );
 }

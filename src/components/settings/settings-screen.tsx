@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '@/components/account/account-section';
 import { AlertsSection } from '@/components/alerts/alerts-section';
+import { GetProCard } from '@/components/billing/get-pro-card';
+import { PlanRow } from '@/components/billing/plan-row';
+import { RestoreRow } from '@/components/billing/restore-row';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -17,6 +20,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('settings.title')}>
+      <GetProCard />
       <Card>
         <SportControl />
         <DisplayControls />
@@ -25,7 +29,10 @@ export function SettingsScreen(): ReactNode {
         <BodyWeightRow />
       </ListGroup>
       <AlertsSection />
-      <AccountSection />
+      <AccountSection>
+        <PlanRow />
+        <RestoreRow />
+      </AccountSection>
       <AboutSection />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { RangeText } from '@/components/ui/range-text';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { describeTideRange } from '@/domain/tide-range-text';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import type { CursorProps } from '../chart/cursor-store';
@@ -72,15 +73,7 @@ function TideNotes({ tide: { station, usableRange } }: { tide: ForecastTide }): 
   const { t } = useTranslation();
   const { formatDecimal } = useFormatters();
 
-  function describeRange(): string | null {
-    const { minM = null, maxM = null } = usableRange ?? {};
-    if (minM !== null && maxM !== null)
-      return t('forecast.tide.between', { min: formatDecimal(minM), max: formatDecimal(maxM) });
-    if (minM !== null) return t('forecast.tide.above', { min: formatDecimal(minM) });
-    return maxM === null ? null : t('forecast.tide.below', { max: formatDecimal(maxM) });
-  }
-
-  const range = describeRange();
+  const range = usableRange && describeTideRange(usableRange, t, formatDecimal);
   const sentences = [
     range &&
       t(usableRange?.isEstimate ? 'forecast.tide.estimatedRange' : 'forecast.tide.reportedRange', {
