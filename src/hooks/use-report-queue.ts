@@ -12,8 +12,12 @@ import { useSession } from './use-session';
 type NewReport = QueueEntry['report'];
 
 /** Stamps `values` with the current time, so call it when the user makes the observation. */
-export function createReport(values: ReportValues, source: NewReport['source']): NewReport {
-  return { id: randomUUID(), time: new Date().toISOString(), ...values, source };
+export function createReport(
+  values: ReportValues,
+  source: NewReport['source'],
+  nowMs = Date.now(),
+): NewReport {
+  return { id: randomUUID(), time: new Date(nowMs).toISOString(), ...values, source };
 }
 
 /** The signed-in user's queued and rejected reports for a spot, newest first. */

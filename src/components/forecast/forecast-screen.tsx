@@ -2,6 +2,8 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AdBanner } from '@/components/ads/ad-banner';
+import { FeedbackPrompts } from '@/components/report/feedback-prompts';
 import { SceneScreen } from '@/components/scene/scene-screen';
 import { useSpotHeader } from '@/components/spot/use-spot-header';
 import { QueryBanner } from '@/components/ui/query-banner';
@@ -62,6 +64,7 @@ export function ForecastScreen(): ReactNode {
       <View onLayout={handleLayout} style={styles.summary}>
         <SummaryCard forecast={forecast} days={days} day={day} onSelectDate={openDate} />
         <ForecastNotices forecast={forecast} fetchedAtMs={query.dataUpdatedAt} />
+        <FeedbackPrompts knownSpots={[spot]} onlySpotId={spot.id} />
       </View>
       <DayStepper
         days={days}
@@ -76,6 +79,7 @@ export function ForecastScreen(): ReactNode {
         dirDeg={day.featuredWindow?.dirDeg ?? findPeakSlot(day)?.hour?.dirDeg ?? null}
       />
       <ForecastCredits forecast={forecast} isAiSummary={day.summary?.source === 'ai'} />
+      <AdBanner />
     </SceneScreen>
   );
 }

@@ -2,6 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RatingPrompts } from '@/components/report/rating-prompts';
 import { SpotTab } from '@/components/spot/spot-tab';
 import { Banner } from '@/components/ui/banner';
 import { QueryBanner } from '@/components/ui/query-banner';
@@ -13,12 +14,14 @@ import { SportCounts } from './sport-counts';
 
 export function OccupancyScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useOccupancy(useCurrentSpot().id);
+  const spot = useCurrentSpot();
+  const query = useOccupancy(spot.id);
   const occupancy = query.data;
 
   return (
     <SpotTab onRefresh={() => query.refetch()}>
       <QueryBanner query={query} />
+      <RatingPrompts onlySpotId={spot.id} />
       <OccupancyCard query={query} />
       {occupancy && occupancy.checkInCount > 0 && <SportCounts occupancy={occupancy} />}
       <Banner

@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { StatusTag } from '@/components/ui/status-tag';
 import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type QueueEntry, removeQueueEntry } from '@/services/reports/report-queue';
@@ -24,10 +25,11 @@ export function QueueEntryRow({ entry }: { entry: QueueEntry }): ReactNode {
         <Text variant="noteStrong" color="warning">
           {t(`report.queue.reasons.${rejectionReason}`)}
         </Text>
-        <View style={[styles.status, styles.rejection]}>
+        <View style={styles.rejection}>
           <StatusTag label={t('report.queue.notSent')} icon={CircleAlert} fill="warningSurface" />
-          <TextLink
-            isSmall
+          <IconButton
+            variant="plain"
+            icon={X}
             label={t('report.queue.dismiss')}
             onPress={() => {
               removeQueueEntry(report.id);
@@ -59,6 +61,12 @@ export function QueueEntryRow({ entry }: { entry: QueueEntry }): ReactNode {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  rejection: { justifyContent: 'space-between' },
+  rejection: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -SPACING.xl,
+    marginBottom: -SPACING.sm,
+  },
   hint: { maxWidth: '100%' },
 });

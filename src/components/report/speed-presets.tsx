@@ -10,12 +10,10 @@ import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface SpeedPresetsProps {
   unit: WindUnit;
-  /** Omit it when a tap acts at once. The presets are then buttons instead of radio options. */
+  /** Omit it when a tap acts at once. */
   selectedSpeed?: number | null;
   onSelect: (speed: number) => void;
 }
-
-const BUTTON_PROPS = { role: 'button', 'aria-checked': undefined } as const;
 
 export function SpeedPresets({ unit, selectedSpeed, onSelect }: SpeedPresetsProps): ReactNode {
   const { t } = useTranslation();
@@ -33,12 +31,11 @@ export function SpeedPresets({ unit, selectedSpeed, onSelect }: SpeedPresetsProp
           key={speed}
           label={String(speed)}
           aria-label={`${speed} ${t(`common.windUnitNames.${unit}`)}`}
-          isSelected={speed === selectedSpeed}
+          isSelected={isRadioGroup ? speed === selectedSpeed : undefined}
           onPress={() => {
             onSelect(speed);
           }}
           style={[styles.preset, isLargeText && styles.widePreset]}
-          {...(!isRadioGroup && BUTTON_PROPS)}
         />
       ))}
     </View>

@@ -10,12 +10,13 @@ import { Text } from './text';
 
 interface ChoiceButtonProps extends Omit<ViewProps, 'children'> {
   label: string;
-  isSelected: boolean;
+  /** Omit it for an option that acts at once, which is then a button instead of a radio. */
+  isSelected?: boolean;
   onPress: () => void;
   renderIcon?: (color: ColorName) => ReactNode;
 }
 
-/** One large option of a radio group. */
+/** One large option of a group. */
 export function ChoiceButton({
   label,
   isSelected,
@@ -34,7 +35,7 @@ export function ChoiceButton({
 
   return (
     <Pressable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={handlePress}
       style={({ pressed }) => [

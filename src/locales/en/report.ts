@@ -36,7 +36,7 @@ export const report = {
     offline: 'You can still report',
     count_one: '{{count}} report queued',
     count_other: '{{count}} reports queued',
-    dismiss: 'Dismiss',
+    dismiss: 'Dismiss report',
     reasons: {
       tooOld: 'It was more than 3 hours old when it reached us.',
       inFuture: 'Its time is in the future. Check your phone’s clock.',
