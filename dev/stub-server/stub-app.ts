@@ -11,7 +11,7 @@ import type { ApiSchemas } from '@/services/api/api-client';
 import { StubError, type StubSwitches } from './core';
 import type { StubHandlers } from './handlers';
 
-export const OPENAPI_PATH = path.join(__dirname, '../../server/openapi.json');
+const OPENAPI_PATH = path.join(__dirname, '../../server/openapi.json');
 
 const REFUSAL_CODES: Record<number, string> = {
   401: 'unauthenticated',
@@ -22,7 +22,7 @@ const REFUSAL_CODES: Record<number, string> = {
 export interface Operation {
   operationId: keyof StubHandlers;
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
-  expressPath: string;
+  apiPath: string;
   successStatus: number;
 }
 
@@ -36,7 +36,7 @@ export function readOperations(): Operation[] {
     Object.entries(operationsByMethod).map(([method, { operationId, responses }]) => ({
       operationId,
       method: method as Operation['method'],
-      expressPath: apiPath.replaceAll('{', ':').replaceAll('}', ''),
+      apiPath,
       successStatus: Number(Object.keys(responses).find((status) => status.startsWith('2'))),
     })),
   );
@@ -64,7 +64,8 @@ export function createStubApp(switches: StubSwitches, handlers: StubHandlers): E
     response.json(Object.assign(switches, request.body)),
   );
 
-  for (const { operationId, method, expressPath, successStatus } of readOperations()) {
+  for (const { operationId, method, apiPath, successStatus } of readOperations()) {
+    const expressPath = apiPath.replaceAll('{', ':').replaceAll('}', '');
     const handler = handlers[operationId] as ((request: Request) => unknown) | undefined;
     app[method](expressPath, async (request, response) => {
       const { latencyMs, refusalStatus } = switches;
