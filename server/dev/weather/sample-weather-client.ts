@@ -8,7 +8,7 @@ import { type Clock, HOUR_MS } from '../../src/domain/time.ts';
 import { computeNoise } from './noise.ts';
 import { computeSampleConditions, type SampleConditions } from './sample-conditions.ts';
 
-interface SampleModel {
+export interface SampleModel {
   id: string;
   horizonHours: number;
   /** Multiplicative error of the wind speed. */
@@ -20,7 +20,7 @@ interface SampleModel {
 }
 
 // prettier-ignore
-const SAMPLE_MODELS: readonly SampleModel[] = [
+export const SAMPLE_MODELS: readonly SampleModel[] = [
   { id: 'ecmwf_ifs', horizonHours: 360, windBias: 0.95, thermalShare: 0.68 },
   { id: 'ncep_gfs_global', horizonHours: 384, windBias: 1.08, thermalShare: 0.55 },
   { id: 'dwd_icon_global', horizonHours: 180, windBias: 0.97, thermalShare: 0.65 },
@@ -67,12 +67,13 @@ function buildModelValues(
   };
 }
 
-function generateModelHours(
+export function generateModelHours(
   location: WeatherLocation,
   { startMs, endMs }: TimeRange,
   runStartMs: number,
+  availableModels = SAMPLE_MODELS,
 ): ModelHour[] {
-  const models = SAMPLE_MODELS.filter((model) => isCovered(model, location));
+  const models = availableModels.filter((model) => isCovered(model, location));
   return range(Math.ceil(startMs / HOUR_MS) * HOUR_MS, endMs, HOUR_MS).flatMap((timeMs) => {
     const conditions = computeSampleConditions(location, timeMs);
     const leadHours = Math.max(0, (timeMs - runStartMs) / HOUR_MS);
