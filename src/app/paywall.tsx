@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/ui/screen';
+export { PaywallScreen as default } from '@/components/billing/paywall-screen';

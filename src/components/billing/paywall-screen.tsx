@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SceneScreen } from '@/components/scene/scene-screen';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import type { SceneSpec } from '@/domain/scene';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useProPurchase } from '@/hooks/use-pro-purchase';
+import { useSession } from '@/hooks/use-session';
+import { useSettings } from '@/hooks/use-settings';
+
+import { OfferCard } from './offer-card';
+import { BLOCKING_PROBLEM_SCENES, isBlockingProblem, ProblemCard } from './problem-card';
+import { ProPlanCard } from './pro-plan-card';
+import { PurchaseControls } from './purchase-controls';
+
+interface PaywallContent {
+  scene: SceneSpec;
+  card: ReactNode;
+  controls?: ReactNode;
+}
+
+/** `spotId` names the spot that the follow limit refused. It is followed once the user has Pro. */
+export function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { spotId } = useLocalSearchParams<{ spotId?: string }>();
+  const { user } = useSession();
+  const { sport } = useSettings();
+  const isLargeText = useIsLargeText();
+  const goBack = useGoBack();
+  const purchase = useProPurchase();
+
+  function getContent(): PaywallContent {
+    const { outcome } = purchase;
+    const scene: SceneSpec = { sky: 'clear', waterType: 'sea', otter: sport };
+    if (user?.isPro) {
+      return {
+        scene,
+        card: <ProPlanCard spotId={spotId} isAlreadyPro={outcome === 'alreadyPro'} />,
+        controls: <Button label={t('common.actions.continue')} onPress={goBack} />,
+      };
+    }
+    if (isBlockingProblem(outcome)) {
+      return {
+        scene: BLOCKING_PROBLEM_SCENES[outcome],
+        card: <ProblemCard problem={outcome} purchase={purchase} />,
+      };
+    }
+    return {
+      scene,
+      card: <OfferCard spotId={spotId} />,
+      controls: <PurchaseControls purchase={purchase} />,
+    };
+  }
+
+  const { scene, card, controls } = getContent();
+  return (
+    <SceneScreen
+      title={t('billing.title')}
+      scene={scene}
+      headerAction={<IconButton icon={X} label={t('common.actions.close')} onPress={goBack} />}
+      footer={!isLargeText && controls}
+    >
+      {card}
+      {isLargeText && controls}
+    </SceneScreen>
+  );
+}

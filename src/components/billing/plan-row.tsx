@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/list';
+import { useFollows } from '@/hooks/use-follows';
+import { useSession } from '@/hooks/use-session';
+
+import { openPaywall } from './open-paywall';
+
+export function PlanRow(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const followList = useFollows().data;
+
+  function describePlan(): string {
+    if (user?.isPro) return t('billing.plan.pro');
+    if (!followList?.followLimit) return t('billing.plan.free');
+    const { follows, followLimit } = followList;
+    return t('billing.plan.freeUsage', {
+      followCount: Math.min(follows.length, followLimit),
+      followLimit,
+    });
+  }
+
+  return <ListRow title={t('billing.plan.title')} value={describePlan()} onPress={openPaywall} />;
+}
