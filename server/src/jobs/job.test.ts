@@ -51,6 +51,16 @@ describe('runJobIfDue', () => {
     expect(job.run).toHaveBeenCalledTimes(2);
   });
 
+  it('aborts the remaining work of a failed job', async () => {
+    const job = buildNightlyJob();
+    job.run.mockRejectedValueOnce(new Error('Job failed'));
+
+    await expect(runJobIfDue(server, job, signal)).rejects.toThrow('Job failed');
+
+    const [, jobSignal] = job.run.mock.lastCall;
+    expect(jobSignal.aborted).toBe(true);
+  });
+
   it('keeps an aborted job due', async () => {
     const job = buildNightlyJob();
     await runJobIfDue(server, job, AbortSignal.abort());

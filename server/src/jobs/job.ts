@@ -43,6 +43,8 @@ async function runWithLockCheck(
     abortController.signal.throwIfAborted();
   } finally {
     clearInterval(timer);
+    // Concurrent work of a job that has failed must not outlive the lock either.
+    abortController.abort();
   }
 }
 
