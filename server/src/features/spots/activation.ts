@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { refreshSpots } from '../forecasts/refresh.ts';
+import { updateLearningStatus } from '../reports/service.ts';
 import { computeSpotTerrain } from '../terrain/service.ts';
 import { requireSpot, updateCatalogueSpotToEstimating } from './queries.ts';
 import type { Spot } from './schemas.ts';
@@ -19,6 +20,8 @@ export async function activateSpot(
     userId,
     addedAt: clock.getTime(),
   });
+  // A catalogue spot can already have enough reports.
+  if (isActivated) await updateLearningStatus(database, spotId);
   const spot = await requireSpot(database, spotId);
   if (isActivated) {
     backgroundTasks.startTask('compute-first-forecast', async (signal) => {
