@@ -4,6 +4,7 @@ import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 
 import { useApi } from './use-api';
 import { FOLLOWS_QUERY_KEY } from './use-follows';
+import { RECOMMENDATIONS_QUERY_KEY } from './use-recommendations';
 import { getSpotQueryKey } from './use-spot';
 import { getForecastQueryKey } from './use-spot-forecast';
 import { SPOT_SEARCH_QUERY_KEY } from './use-spot-search';
@@ -23,6 +24,7 @@ export function useAddSpot(): UseMutationResult<ApiSchemas['Spot'], Error, strin
       queryClient.setQueryData(getSpotQueryKey(spot.id), spot);
       void queryClient.invalidateQueries({ queryKey: SPOT_SEARCH_QUERY_KEY });
       void queryClient.invalidateQueries({ queryKey: FOLLOWS_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: RECOMMENDATIONS_QUERY_KEY });
       return queryClient.invalidateQueries({ queryKey: getForecastQueryKey(spot.id) });
     },
   });

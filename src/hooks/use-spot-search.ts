@@ -12,6 +12,8 @@ export type SpotSearch = NonNullable<operations['searchSpots']['parameters']['qu
 export const SPOT_SEARCH_QUERY_KEY = ['spot-search'];
 /** The server's limit. Pass it to the input as `maxLength`. */
 export const MAX_SEARCH_LENGTH = 100;
+/** The highest `limit` that the server accepts. */
+export const MAX_SPOT_COUNT = 500;
 
 const DEBOUNCE_DELAY_MS = 250;
 

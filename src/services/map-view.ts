@@ -17,7 +17,7 @@ export interface MapViewProps {
   bounds: MapBounds;
   /** A new value fits unchanged `bounds` again, after the user has moved the map. */
   fitKey?: string | number;
-  /** In descending order of importance: a pin that would cover an earlier one becomes a dot. */
+  /** In descending order of importance: a marker that would cover an earlier one becomes a dot. */
   markers: MapMarker[];
   circle?: MapCircle;
   onMarkerPress: (markerId: string) => void;

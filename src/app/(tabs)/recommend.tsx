@@ -1,1 +1,1 @@
-export { Screen as default } from '@/components/ui/screen';
+export { RecommendScreen as default } from '@/components/recommend/recommend-screen';

@@ -1,21 +1,24 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Search from 'lucide-react-native/icons/search';
 import { Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
+import type { MapBounds } from '@/domain/map-bounds';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { MapViewProps } from '@/services/map-view';
 
-interface MapCardProps extends MapViewProps {
+interface MapCardProps extends Omit<MapViewProps, 'onRegionChange'> {
   height: number;
   onLocate: () => void;
   isLocating: boolean;
-  /** Controls that lie over the top of the map. */
-  children?: ReactNode;
+  /** Receives the visible area when the user has moved the map and confirms it. */
+  onAreaSearch: (visibleBounds: MapBounds) => void;
 }
 
 /** Renders nothing in a build without a map. */
@@ -23,13 +26,16 @@ export function MapCard({
   height,
   onLocate,
   isLocating,
-  children,
+  onAreaSearch,
   ...mapProps
 }: MapCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { MapView } = useAppServices();
   const [width, setWidth] = useState(useWindowDimensions().width);
+  const fitId = JSON.stringify([mapProps.bounds, mapProps.fitKey]);
+  const [movedView, setMovedView] = useState<{ fitId: string; bounds: MapBounds } | null>(null);
+  if (movedView && movedView.fitId !== fitId) setMovedView(null);
   if (!MapView) return null;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -41,10 +47,28 @@ export function MapCard({
     <Card isFlush>
       <View onLayout={handleLayout} style={{ height, backgroundColor: colors.mapWater }}>
         <Suspense>
-          <MapView {...mapProps} size={{ width, height }} />
+          <MapView
+            {...mapProps}
+            size={{ width, height }}
+            onRegionChange={(bounds) => {
+              setMovedView({ fitId, bounds });
+            }}
+          />
         </Suspense>
       </View>
-      <View style={styles.overlay}>{children}</View>
+      <View style={styles.overlay}>
+        {movedView && (
+          <Button
+            isCompact
+            icon={Search}
+            label={t('search.area.action')}
+            onPress={() => {
+              onAreaSearch(movedView.bounds);
+            }}
+            style={styles.areaButton}
+          />
+        )}
+      </View>
       <IconButton
         icon={LocateFixed}
         label={t('search.locate')}
@@ -65,5 +89,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  areaButton: { borderRadius: RADII.capsule },
   locateButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
 });

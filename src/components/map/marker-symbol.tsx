@@ -22,7 +22,7 @@ const PIN_STYLES = {
 
 export interface MarkerSymbolProps {
   marker: MapMarker;
-  /** Draws a pin as a dot. */
+  /** Draws the marker as a dot. */
   isCovered: boolean;
 }
 
@@ -38,10 +38,22 @@ export function MarkerSymbol({ marker, isCovered }: MarkerSymbolProps): ReactNod
   if (marker.kind === 'numbered') {
     return (
       <View collapsable={false} style={styles.frame}>
-        <View style={[styles.disc, outlineStyle, { backgroundColor: colors[marker.grade] }]}>
-          <Text variant="noteStrong" color={ON_GRADE_COLORS[marker.grade]} allowFontScaling={false}>
-            {marker.number}
-          </Text>
+        <View
+          style={[
+            outlineStyle,
+            isCovered ? styles.gradeDot : styles.disc,
+            { backgroundColor: colors[marker.grade] },
+          ]}
+        >
+          {!isCovered && (
+            <Text
+              variant="noteStrong"
+              color={ON_GRADE_COLORS[marker.grade]}
+              allowFontScaling={false}
+            >
+              {marker.number}
+            </Text>
+          )}
         </View>
       </View>
     );
@@ -78,6 +90,7 @@ export function CenterSymbol(): ReactNode {
 const styles = StyleSheet.create({
   frame: getCircleStyle(MARKER_SIZE),
   disc: getCircleStyle(26),
+  gradeDot: { ...getCircleStyle(10), borderWidth: 1 },
   dot: { ...getCircleStyle(7), borderWidth: 1 },
   // A circle with one square corner, rotated so that the corner points down.
   pin: {

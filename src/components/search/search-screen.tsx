@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { ADD_SPOT_MUTATION_KEY } from '@/hooks/use-add-spot';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { useFollows } from '@/hooks/use-follows';
-import { MAX_SEARCH_LENGTH, useSpotSearch } from '@/hooks/use-spot-search';
+import { MAX_SEARCH_LENGTH, MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/use-spot-search';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import { AddSpotSheet } from './add-spot-sheet';
@@ -25,14 +25,12 @@ import { useSearchCriteria } from './use-search-criteria';
 
 type Spot = ApiSchemas['Spot'];
 
-const RESULT_LIMIT = 500;
-
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const bottomClearance = useBottomClearance();
   const listRef = useRef<FlashListRef<Spot>>(null);
   const criteria = useSearchCriteria();
-  const results = useSpotSearch({ query: criteria.query, ...criteria.area, limit: RESULT_LIMIT });
+  const results = useSpotSearch({ query: criteria.query, ...criteria.area, limit: MAX_SPOT_COUNT });
   const followedSpotIds = new Set(useFollows().data?.follows.map(({ spotId }) => spotId));
   const isAddingSpot = useIsMutating({ mutationKey: ADD_SPOT_MUTATION_KEY }) > 0;
   const [catalogueSpot, setCatalogueSpot] = useState<Spot | null>(null);

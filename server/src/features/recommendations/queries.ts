@@ -1,11 +1,11 @@
 import { type Queryable, selectRow, selectRows } from '../../db/database.ts';
 import { convertToDegrees, convertToRadians } from '../../domain/angles.ts';
+import { FORECAST_MAX_AGE_MS } from '../../domain/forecast/forecast-age.ts';
 import type { Candidate } from '../../domain/recommendation.ts';
-import { addMilliseconds, HOUR_MS } from '../../domain/time.ts';
+import { addMilliseconds } from '../../domain/time.ts';
 import type { RecommendationQuery } from './schemas.ts';
 
 const EARTH_RADIUS_KM = 6370;
-const FORECAST_MAX_AGE_MS = 48 * HOUR_MS;
 
 interface SqlFragment {
   sql: string;

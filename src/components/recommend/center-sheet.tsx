@@ -1,0 +1,100 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SpotRow } from '@/components/search/spot-row';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Icon } from '@/components/ui/icon';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { QueryErrorState } from '@/components/ui/query-error-state';
+import { SearchInput } from '@/components/ui/search-input';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { MAX_SEARCH_LENGTH, useDebouncedSearchText, useSpotSearch } from '@/hooks/use-spot-search';
+
+import type { RecommendationArea } from './use-recommendation-area';
+
+const RESULT_LIMIT = 5;
+
+interface CenterSearchProps {
+  area: RecommendationArea;
+  onClose: () => void;
+}
+
+export function CenterSheet({
+  isVisible,
+  ...searchProps
+}: CenterSearchProps & { isVisible: boolean }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={searchProps.onClose}
+      title={t('recommend.picker.title')}
+    >
+      <CenterSearch {...searchProps} />
+    </BottomSheet>
+  );
+}
+
+function CenterSearch({ area, onClose }: CenterSearchProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const query = useDebouncedSearchText(text);
+  const hasLocationRow = query === '';
+  const results = useSpotSearch({ query, limit: RESULT_LIMIT - Number(hasLocationRow) });
+  const spots = results.data ?? [];
+
+  return (
+    <>
+      <SearchInput
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_SEARCH_LENGTH}
+        isBusy={results.isFetching}
+      />
+      <View style={styles.results}>
+        {(hasLocationRow || spots.length > 0) && (
+          <ListGroup>
+            {hasLocationRow && (
+              <ListRow
+                title={t('search.locate')}
+                titleVariant="strong"
+                titleColor="link"
+                leading={<Icon icon={LocateFixed} color="link" />}
+                onPress={() => {
+                  onClose();
+                  area.centerOnPosition();
+                }}
+              />
+            )}
+            {spots.map((spot) => (
+              <SpotRow
+                key={spot.id}
+                spot={spot}
+                isFollowed={false}
+                onSelect={() => {
+                  onClose();
+                  area.centerOnSpot(spot);
+                }}
+              />
+            ))}
+          </ListGroup>
+        )}
+        {!results.data && results.isError && <QueryErrorState query={results} scene={null} />}
+        {results.data?.length === 0 && !results.isPlaceholderData && (
+          <Text color="textSecondary">{t('search.empty.text.message', { query })}</Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height of a full list, so that the input stays in position while the results change.
+  results: { minHeight: 308, gap: SPACING.xl },
+});

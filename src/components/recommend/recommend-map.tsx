@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { MapCard } from '@/components/map/map-card';
+import { createSpotMarker } from '@/components/map/spot-marker';
+import { EUROPE_BOUNDS, getCircleBounds } from '@/domain/map-bounds';
+import { useAppServices } from '@/hooks/use-app-services';
+import type { Recommendation } from '@/hooks/use-recommendations';
+import { MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/use-spot-search';
+import type { MapMarker } from '@/services/map-view';
+
+import type { RecommendationArea } from './use-recommendation-area';
+
+const WINDOW_HEIGHT_SHARES = { choosing: 0.32, results: 0.23 };
+/** Leaves room for markers on the circle. */
+const CIRCLE_MARGIN_FACTOR = 1.15;
+
+interface RecommendMapProps {
+  area: RecommendationArea;
+  recommendations: Recommendation[];
+  onOpenSpot: (spotId: string) => void;
+}
+
+function createNumberedMarker({ spot, window }: Recommendation, index: number): MapMarker {
+  return { ...createSpotMarker(spot), kind: 'numbered', number: index + 1, grade: window.grade };
+}
+
+/** Shows the catalogue until an area is chosen, and then that area's results. */
+export function RecommendMap({ area, recommendations, onOpenSpot }: RecommendMapProps): ReactNode {
+  const { circle } = area;
+  const { MapView } = useAppServices();
+  const windowHeight = useWindowDimensions().height;
+  const { data: spots = [] } = useSpotSearch(
+    { query: '', limit: MAX_SPOT_COUNT },
+    { isEnabled: MapView !== null && !circle },
+  );
+
+  function centerOnMarker(spotId: string): void {
+    const spot = spots.find(({ id }) => id === spotId);
+    if (spot) area.centerOnSpot(spot);
+  }
+
+  return (
+    <MapCard
+      height={Math.round(windowHeight * WINDOW_HEIGHT_SHARES[circle ? 'results' : 'choosing'])}
+      bounds={
+        circle
+          ? getCircleBounds(circle.center, circle.radiusKm * CIRCLE_MARGIN_FACTOR)
+          : EUROPE_BOUNDS
+      }
+      fitKey={area.centerVersion}
+      circle={circle}
+      markers={circle ? recommendations.map(createNumberedMarker) : spots.map(createSpotMarker)}
+      onMarkerPress={circle ? onOpenSpot : centerOnMarker}
+      onAreaSearch={area.centerOnBounds}
+      onLocate={area.centerOnPosition}
+      isLocating={area.isLocating}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryBanner } from '@/components/ui/query-banner';
+import { Screen } from '@/components/ui/screen';
+import { getLocalDate } from '@/domain/local-time';
+import { isRecommendationCurrent } from '@/domain/recommendation';
+import { useAppLocale } from '@/hooks/use-app-locale';
+import { useNowMs } from '@/hooks/use-now-ms';
+import { useRecommendations } from '@/hooks/use-recommendations';
+
+import { AreaPrompt } from './area-prompt';
+import { CenterSheet } from './center-sheet';
+import { DayControl, RadiusControl } from './criteria-controls';
+import { RecommendMap } from './recommend-map';
+import { RecommendationResults } from './recommendation-results';
+import { useRecommendationArea } from './use-recommendation-area';
+
+export function RecommendScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { deviceTimeZone } = useAppLocale();
+  const nowMs = useNowMs();
+  const area = useRecommendationArea();
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { center, circle, locationFailure } = area;
+  const timeZone = center?.spot?.timeZone ?? deviceTimeZone;
+  const today = getLocalDate(nowMs, timeZone);
+  const date = chosenDate !== null && chosenDate > today ? chosenDate : today;
+  const query = useRecommendations(circle, date);
+  const recommendations = (query.data?.recommendations ?? []).filter((recommendation) =>
+    isRecommendationCurrent(recommendation, nowMs),
+  );
+
+  function openSpot(id: string): void {
+    router.push({ pathname: '/spot/[id]', params: { id, date } });
+  }
+
+  function openSheet(): void {
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.recommend')}
+      subtitle={center && t(`recommend.centers.${center.source}`, { name: center.spot?.name })}
+      headerAction={
+        circle && (
+          <IconButton icon={Search} label={t('recommend.picker.open')} onPress={openSheet} />
+        )
+      }
+      onRefresh={async () => circle && query.refetch()}
+    >
+      <DayControl date={date} timeZone={timeZone} onChange={setChosenDate} />
+      {circle && <RadiusControl radiusKm={circle.radiusKm} onChange={area.setRadiusKm} />}
+      <RecommendMap area={area} recommendations={recommendations} onOpenSpot={openSpot} />
+      {circle && locationFailure && (
+        <Banner
+          tone="info"
+          icon={MapPinOff}
+          title={t(`search.location.${locationFailure}.title`)}
+          detail={t(`recommend.locationHints.${locationFailure}`)}
+        />
+      )}
+      <QueryBanner query={query} />
+      {circle ? (
+        <RecommendationResults
+          query={query}
+          recommendations={recommendations}
+          radiusKm={circle.radiusKm}
+          timeZone={timeZone}
+          onOpenSpot={openSpot}
+          onDateChange={setChosenDate}
+          onRadiusChange={area.setRadiusKm}
+          onSearch={openSheet}
+        />
+      ) : (
+        <AreaPrompt area={area} onSearch={openSheet} />
+      )}
+      <CenterSheet
+        area={area}
+        isVisible={isSheetVisible}
+        onClose={() => {
+          setIsSheetVisible(false);
+        }}
+      />
+    </Screen>
+  );
+}
