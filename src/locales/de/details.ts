@@ -1,3 +1,65 @@
 import type { details as english } from '../en/details';
 
-export const details: typeof english = {};
+export const details: typeof english = {
+  title: 'Gut zu wissen',
+  note: 'Von der Community',
+  fields: {
+    tide: { title: 'Passende Tide', prompt: 'Bei welchem Wasserstand läuft der Spot?' },
+    entry: { title: 'Einstieg', prompt: 'Wo geht es ins Wasser, und wie ist der Grund?' },
+    height: { title: 'Höhenlimit', prompt: 'Gibt es eine Schranke, unter die kein Bus passt?' },
+    parking: { title: 'Parken', prompt: 'Wo parkst du, und was kostet es?' },
+    showers: { title: 'Duschen', prompt: 'Wo kann man sich abduschen?' },
+    other: { title: 'Sonstiges', prompt: 'Regeln, Gefahren oder Tipps für den ersten Besuch?' },
+  },
+  empty: {
+    title: 'Kennst du den Spot?',
+    message: 'Trag ein, was du bei deinem ersten Besuch gern gewusst hättest.',
+  },
+  byline: '{{name}}, {{age}}',
+  noValue: 'Leer',
+  actions: { add: 'Eintragen', edit: 'Ändern', history: 'Verlauf' },
+  tide: {
+    range: 'Fahrbar {{range}}',
+    unlimited: 'Bei jeder Tide fahrbar',
+    estimate: 'Unsere Schätzung',
+    minM: 'Niedrigster Wasserstand',
+    maxM: 'Höchster Wasserstand',
+    unit: 'm',
+    noLimit: 'Keine Grenze',
+    effect: 'Liegt die Tide außerhalb dieses Bereichs, rutscht der Spot in den Tipps nach unten.',
+    extremes: 'Diese Woche reicht die Tide von {{min}} bis {{max}} m.',
+  },
+  editor: {
+    publicNote: 'Alle können das lesen, zusammen mit deinem Namen.',
+    saved: 'Gespeichert. Danke für deine Hilfe!',
+    errors: {
+      tooLong: 'Bitte kürze auf {{limit}} Zeichen.',
+      invalidHeight: 'Gib einen Stand in Metern bis {{maxHeight}} ein, etwa 1,5.',
+      invertedRange: 'Der Wert muss über dem niedrigsten Stand liegen.',
+    },
+  },
+  conflict: {
+    title: 'Jemand war schneller',
+    message: 'Deine Version ist noch da. Speicherst du sie, ersetzt sie die andere.',
+    current: 'Die andere Version',
+    save: 'Meine Version speichern',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Sie sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  history: {
+    current: 'Aktuell',
+    revertByline: 'Wiederhergestellt von {{name}}, {{age}}',
+    initial: 'Vor der ersten Änderung',
+    older: 'Ältere Versionen zeigen',
+    restore: 'Wiederherstellen',
+    confirmTitle: 'Zurück zu dieser Version?',
+    confirmMessage: 'Sie ersetzt die aktuelle für alle. Im Verlauf bleiben beide erhalten.',
+    confirm: 'Version übernehmen',
+    restored: 'Die Version ist wiederhergestellt.',
+    conflict: 'Jemand hat das gerade geändert. Prüfe den Verlauf und versuch es noch einmal.',
+  },
+};

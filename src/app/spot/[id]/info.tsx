@@ -1,1 +1,1 @@
-export { SpotTab as default } from '@/components/spot/spot-tab';
+export { InfoScreen as default } from '@/components/details/info-screen';

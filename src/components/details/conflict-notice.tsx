@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import type { SpotDetail } from '@/hooks/use-spot-details';
+
+import { useDetailTexts } from './use-detail-texts';
+
+export function ConflictNotice({ revision }: { revision: SpotDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { formatValue, formatByline } = useDetailTexts();
+
+  return (
+    <>
+      <Banner
+        tone="warning"
+        title={t('details.conflict.title')}
+        detail={t('details.conflict.message')}
+      />
+      <Card style={styles.card}>
+        <Text variant="label" color="textSecondary">
+          {t('details.conflict.current')}
+        </Text>
+        <Text selectable>{formatValue(revision)}</Text>
+        <Text variant="note" color="textSecondary">
+          {formatByline(revision)}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+});
