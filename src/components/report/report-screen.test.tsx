@@ -108,11 +108,14 @@ describe('queue', () => {
     expect(state.reports).toMatchObject([{ windKt: 18 }]);
   });
 
-  it('sends a report that got 401 after the user signs in again', async () => {
+  it('keeps a queued report through a 401 and sends it after the next sign-in', async () => {
     const { state } = await openReportTab();
-    state.userIdsByToken.clear();
-
+    setDeviceOnline(false);
     await sendPresetReport();
+    await screen.findByText('Queued');
+
+    state.userIdsByToken.clear();
+    setDeviceOnline(true);
     await completeSignIn();
 
     await waitUntilSent();
