@@ -45,7 +45,7 @@ export const newReportSchema = z
   })
   .refine(({ windKt, gustKt }) => (gustKt ?? windKt) >= windKt, {
     path: ['gustKt'],
-    message: 'Expected a value of at least windKt',
+    error: 'Expected a value of at least windKt',
   })
   .meta({ id: 'NewWindReport' });
 export type NewReport = z.infer<typeof newReportSchema>;
