@@ -43,7 +43,7 @@ function computeDeviations(
 }
 
 /**
- * Removes users who contradict the other observers at the same time of day. Disagreement with the
+ * Removes users who contradict a majority of observers at the same time of day. Disagreement with the
  * models alone removes nobody, because a real thermal has large residuals too.
  */
 export function excludeOutlierUsers(samples: Sample[], context: SpotContext): Sample[] {
@@ -57,6 +57,8 @@ export function excludeOutlierUsers(samples: Sample[], context: SpotContext): Sa
       return Math.abs(medianBy(group, ({ deviationKt }) => deviationKt)) > toleranceKt;
     })
     .map(([observerId]) => observerId);
+  const hasMajority = 2 * outlierIds.length < uniqBy(samples, getObserverId).length;
+  if (!hasMajority) return samples;
   return samples.filter(
     (sample) => isStationObservation(sample) || !outlierIds.includes(getObserverId(sample)),
   );

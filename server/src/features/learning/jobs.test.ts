@@ -77,14 +77,11 @@ describe('the re-fit job', () => {
       server.clock.advanceTime(DAY_MS);
       await refreshSpots(server, [spot]);
       for (const user of users) {
-        await insertRow(server, 'wind_reports', {
-          id: randomUUID(),
-          spotId: spot.id,
-          userId: user.id,
-          time: server.clock.getTime(),
-          windKt: 16,
-          createdAt: server.clock.getTime(),
-        });
+        await server.api
+          .post(`/spots/${spot.id}/reports`)
+          .set(user.headers)
+          .send({ id: randomUUID(), time: server.clock.getTime(), windKt: 16 })
+          .expect(201);
       }
     }
 

@@ -1,3 +1,4 @@
+import { selectRow } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Job } from '../../jobs/job.ts';
 import { selectSpotIdsToRefit } from './evidence-queries.ts';
@@ -16,7 +17,7 @@ async function refitSpots(dependencies: Dependencies, signal: AbortSignal): Prom
         if (signal.aborted) return;
         logger.error({ err: error, spotId }, 'Re-fit failed');
         // Rejects during a database outage, so that the job stays due and is retried.
-        await database.query('SELECT 1');
+        await selectRow(database, 'SELECT 1');
       }
     }
   } finally {

@@ -60,7 +60,7 @@ describe('importStationHours', () => {
 
   it('keeps the day-ahead values that are already archived', async () => {
     const spot = await createSpot(server);
-    const dayAheadHour = buildModelHour({ models: { ecmwf_ifs: 9 }, daysAgo: 2 });
+    const dayAheadHour = buildModelHour({ models: { ecmwf_ifs: 10 }, daysAgo: 2 });
     await insertArchivedModelHours(server.database, spot.id, [dayAheadHour]);
 
     await importStationHours(server, spot, buildStationHours(3));
