@@ -3,13 +3,14 @@ import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/register-app';
+import type { AppServices } from '@/services/app-services';
 import { setNativeTheme } from '@/services/native-theme';
 import { secureTokenStorage } from '@/services/secure-token-storage';
 
 import { browserTokenStorage } from './browser-token-storage';
 import { createFakePushGateway } from './fake-push-gateway';
 import { DevMapView } from './map-view';
-import { registerNotificationOverlay } from './notification-overlay';
+import { createNotificationOverlay } from './notification-overlay';
 import { devProBilling } from './pro-billing';
 import { getDevApiBaseUrl } from './server-address';
 import { testIdentitySignIn } from './test-identity-sign-in';
@@ -21,13 +22,15 @@ const serverAccess = {
   tokenStorage: isBrowser ? browserTokenStorage : secureTokenStorage,
 };
 const pushGateway = createFakePushGateway(serverAccess);
+globalThis.whitecapPushGateway = pushGateway;
 
-registerNotificationOverlay(pushGateway);
-registerApp({
+const services: AppServices = {
   ...serverAccess,
   pushGateway,
   setNativeTheme: isBrowser ? () => undefined : setNativeTheme,
   MapView: DevMapView,
   platformSignIn: testIdentitySignIn,
   proBilling: devProBilling,
-});
+};
+
+registerApp(services, createNotificationOverlay(pushGateway));
