@@ -7,7 +7,7 @@ import type { Job } from '../../jobs/job.ts';
 import { type AlertKey, selectUnannouncedAlerts } from './due-queries.ts';
 import { deleteAlertsBefore, selectSpotsWithAlerts, upsertAnnouncedAlerts } from './queries.ts';
 
-const SPOT_BATCH_SIZE = 100;
+const SPOT_BATCH_SIZE = 20;
 /** An insert locks the rows of its users, so a batch stays small. */
 const ALERT_BATCH_SIZE = 500;
 /** A row prevents a second alert until its day has ended in every time zone. */

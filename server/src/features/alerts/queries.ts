@@ -5,6 +5,8 @@ import { type Grade, GRADES } from '../../domain/enums.ts';
 import type { AlertKey, AlertSpot } from './due-queries.ts';
 import type { AlertAcknowledgement } from './schemas.ts';
 
+const DELETE_BATCH_SIZE = 5000;
+
 export function selectSpotsWithAlerts(queryable: Queryable): Promise<AlertSpot[]> {
   return selectRows(
     queryable,
@@ -69,5 +71,9 @@ export async function updateAlertMinGrade(
 }
 
 export async function deleteAlertsBefore(queryable: Queryable, cutoff: Date): Promise<void> {
-  await executeStatement(queryable, 'DELETE FROM alerts WHERE local_date < DATE(?)', [cutoff]);
+  const sql = 'DELETE FROM alerts WHERE local_date < DATE(?) LIMIT ?';
+  let result;
+  do {
+    result = await executeStatement(queryable, sql, [cutoff, DELETE_BATCH_SIZE]);
+  } while (result.affectedRows === DELETE_BATCH_SIZE);
 }
