@@ -28,6 +28,11 @@ export interface FakePushGateway extends PushGateway {
   tapNotification: (notification: AlertNotification) => void;
 }
 
+declare global {
+  /** Lets the debugger's console and end-to-end tests control the fake. */
+  var whitecapPushGateway: FakePushGateway | undefined;
+}
+
 /** Registers with the server like the production gateway, and keeps notifications in memory. */
 export function createFakePushGateway(serverAccess: ServerAccess): FakePushGateway {
   const registration = createDeviceRegistration(serverAccess);

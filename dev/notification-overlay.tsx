@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppRegistry, StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -13,11 +13,6 @@ import { SPACING } from '@/constants/theme';
 import { ThemeProvider } from '@/hooks/use-theme';
 
 import type { FakePushGateway } from './fake-push-gateway';
-
-declare global {
-  /** Lets the debugger's console and end-to-end tests control the fake. */
-  var whitecapPushGateway: FakePushGateway | undefined;
-}
 
 function NotificationList({ gateway }: { gateway: FakePushGateway }): ReactNode {
   const { t } = useTranslation();
@@ -57,23 +52,12 @@ function NotificationList({ gateway }: { gateway: FakePushGateway }): ReactNode 
   );
 }
 
-/** Draws the fake's notifications above the app. Must be called before `registerApp`. */
-export function registerNotificationOverlay(gateway: FakePushGateway): void {
-  function NotificationOverlay({ children }: { children: ReactNode }): ReactNode {
-    return (
-      <View style={styles.root}>
-        {children}
-        <NotificationList gateway={gateway} />
-      </View>
-    );
-  }
-
-  globalThis.whitecapPushGateway = gateway;
-  AppRegistry.setWrapperComponentProvider(() => NotificationOverlay);
+/** Draws the fake's notifications where the operating system would show its banners. */
+export function createNotificationOverlay(gateway: FakePushGateway): ReactNode {
+  return <NotificationList gateway={gateway} />;
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
   overlay: {
     position: 'absolute',
     top: (initialWindowMetrics?.insets.top ?? 0) + SPACING.md,

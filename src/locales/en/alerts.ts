@@ -7,12 +7,12 @@ export const alerts = {
   noFollows: { title: 'Follow a spot first', subtitle: 'Then switch on its alerts here.' },
   loadFailed: 'Your spots didn’t load',
   notSaved: 'Your alerts weren’t changed. {{reason}}',
-  note: 'One alert per spot for today and one for tomorrow, and another if it gets better. Never at night. While Whitecap is closed, your phone decides when it checks, so alerts can be late.',
+  note: 'For sessions today and tomorrow, and never at night. While Whitecap is closed, your phone decides when it checks, so an alert can come late.',
   permission: {
     title: 'Notifications are off',
     detail: 'This phone can’t show your alerts until you allow them.',
-    allow: 'Allow notifications',
-    openSettings: 'Open phone settings',
+    allow: 'Allow',
+    openSettings: 'Open settings',
   },
   channelName: 'Session alerts',
   notification: {
