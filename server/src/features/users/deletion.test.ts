@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { TEST_RECEIPT_PREFIX } from '../../../dev/test-receipt-client.ts';
 import { createMessage, postMessage } from '../../../test/chat-factory.ts';
 import { connectEventClient } from '../../../test/event-client.ts';
 import { createGuest, createUser, insertRow } from '../../../test/factories.ts';
@@ -33,6 +34,8 @@ async function createActiveUser() {
   await sendPut(user, `/follows/${spot.id}`);
   await sendPut(user, '/me/check-in', { spotId: spot.id, sport: 'windsurf' });
   await postMessage(server, user, spot, { text: 'Ora is on' });
+  const receipt = { store: 'apple', signedTransaction: `${TEST_RECEIPT_PREFIX}1` };
+  await server.api.post('/me/purchases').set(user.headers).send(receipt);
 
   const otherUser = await createUser(server);
   const otherMessage = await createMessage(server, { spotId: spot.id, userId: otherUser.id });
@@ -42,6 +45,7 @@ async function createActiveUser() {
 
   const [userId, spotId, id, time] = [user.id, spot.id, randomUUID(), server.clock.getTime()];
   const rowsByTable = {
+    alerts: { id, userId, spotId, localDate: '2027-07-15' },
     platform_identities: { userId, provider: 'apple', subject: 'subject-1' },
     wind_reports: { id, spotId, userId, time, windKt: 18, createdAt: time },
     forecast_ratings: {
@@ -86,12 +90,14 @@ describe('DELETE /me', () => {
   it("leaves the user's id and address in no table", async () => {
     const { user } = await createActiveUser();
     expect(await findTablesContaining(server, user.id)).toEqual([
+      'alerts',
       'chat_messages',
       'check_ins',
       'follows',
       'forecast_ratings',
       'message_flags',
       'platform_identities',
+      'purchase_claims',
       'sessions',
       'spot_detail_revisions',
       'spots',
@@ -115,6 +121,16 @@ describe('DELETE /me', () => {
     await deleteData(user);
 
     expect(await findTablesContaining(server, emailHash)).toEqual([]);
+  });
+
+  it("deletes the user's device token", async () => {
+    const [user, token] = [await createUser(server), randomUUID()];
+    const [session] = await selectRows(server.database, 'SELECT id FROM sessions');
+    await insertRow(server, 'alert_devices', { sessionId: session.id, token });
+
+    await deleteData(user);
+
+    expect(await findTablesContaining(server, token)).toEqual([]);
   });
 
   it("keeps the user's reports, ratings, edits and added spot", async () => {
