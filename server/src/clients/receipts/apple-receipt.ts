@@ -29,8 +29,8 @@ interface AppleOptions {
 }
 
 function hasExtension(certificate: X509Certificate, oid: string): boolean {
-  const { extensions = [] } = AsnConvert.parse(certificate.raw, Certificate).tbsCertificate;
-  return extensions.some(({ extnID }) => extnID === oid);
+  const { extensions } = AsnConvert.parse(certificate.raw, Certificate).tbsCertificate;
+  return extensions?.some(({ extnID }) => extnID === oid) ?? false;
 }
 
 function isValidAt({ validFrom, validTo }: X509Certificate, timeMs: number): boolean {

@@ -13,11 +13,11 @@ function parsePublicKey(base64Der: string): KeyObject {
   return createPublicKey({ key: Buffer.from(base64Der, 'base64'), format: 'der', type: 'spki' });
 }
 
-/** Reports `message` for a value on which `convertValue` throws. */
+/** For an optional variable. Reports `message` when `convertValue` throws. */
 function createConversionSchema<Output>(
   convertValue: (text: string) => Output,
   message: string,
-): z.ZodType<Output> {
+): z.ZodType<Output | undefined> {
   return z
     .string()
     .trim()
@@ -26,9 +26,10 @@ function createConversionSchema<Output>(
         return convertValue(text);
       } catch {
         context.addIssue(message);
-        return z.NEVER;
+        return undefined;
       }
-    });
+    })
+    .optional();
 }
 
 export const receiptConfigSchema = z.object({
@@ -37,11 +38,11 @@ export const receiptConfigSchema = z.object({
   APPLE_ROOT_CERTIFICATE_FILE: createConversionSchema(
     readCertificate,
     'Expected the path of a readable DER or PEM certificate',
-  ).optional(),
+  ),
   APPLE_ACCEPT_SANDBOX: z.stringbool().default(true),
   GOOGLE_PLAY_PUBLIC_KEY: createConversionSchema(
     parsePublicKey,
     'Expected the base64 licence key from Play Console',
-  ).optional(),
+  ),
 });
 export type ReceiptConfig = z.infer<typeof receiptConfigSchema>;
