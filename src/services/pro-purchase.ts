@@ -31,9 +31,8 @@ const PROBLEMS_BY_ERROR_CODE: Record<string, PurchaseProblem> = {
 const RECOVERABLE_OUTCOMES: PurchaseOutcome[] = ['pending', 'storeFailed', 'unverified'];
 
 /** The id of the user whose transaction is not finished. Google refunds it after three days. */
-const unfinishedPurchaseStore = createPersistedStore({
+export const unfinishedPurchaseStore = createPersistedStore({
   name: 'unfinished-purchase',
-  version: 1,
   schema: z.string().nullable(),
   getDefaultState: () => null,
 });

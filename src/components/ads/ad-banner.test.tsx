@@ -1,11 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { pressButton } from '../../../test/press-button';
 import { installApp } from '../../../test/render-app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(() => Promise.resolve()) }));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { scheme: 'whitecap', extra: { supportEmail: 'help@example.com' } } },
+}));
 
 const { torbole } = STUB_SPOTS;
 const AD = { kind: 'sponsored', id: 1, text: 'Board hire', url: 'https://example.com/hire' };
@@ -36,6 +42,17 @@ describe('AdBanner', () => {
     await pressButton('Remove ads');
 
     expect(await screen.findByText('€24.99 once')).toBeOnTheScreen();
+  });
+
+  it('drafts a report that names the ad', async () => {
+    const app = await installWithAd({ warningTypes: [] });
+    await app.launchApp();
+
+    await pressButton('Report ad');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      'mailto:help@example.com?subject=Report%20of%20ad%201%3A%20Board%20hire',
+    );
   });
 
   it('is absent under a Home card with a warning mark, even when it has loaded', async () => {

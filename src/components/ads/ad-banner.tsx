@@ -46,8 +46,10 @@ export function AdBanner(): ReactNode {
           {text}
         </Text>
       </Pressable>
-      <TextLink isSmall label={t('billing.ad.remove')} onPress={openPaywall} />
-      {sponsoredAd && <ReportAdButton ad={sponsoredAd} />}
+      <View style={styles.links}>
+        <TextLink isSmall label={t('billing.ad.remove')} onPress={openPaywall} />
+        {sponsoredAd && <ReportAdButton ad={sponsoredAd} />}
+      </View>
     </View>
   );
 }
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 180,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: { flex: 1 },
+  links: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
   pressed: { opacity: OPACITIES.pressed },
 });

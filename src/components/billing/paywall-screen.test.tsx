@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { unavailableProBilling } from '@/services/pro-billing';
 
@@ -40,6 +40,17 @@ describe('Paywall', () => {
 
     expect(await screen.findByText(/This account already has Pro/)).toBeOnTheScreen();
     expect(proBilling.state.paymentDialogCount).toBe(0);
+  });
+
+  it('opens one payment dialog for a double tap', async () => {
+    const { proBilling } = await renderPaywall({ login: 'rider' });
+    const button = screen.getByRole('button', { name: 'Get Pro' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByText('You now follow St. Peter-Ording.');
+    expect(proBilling.state.paymentDialogCount).toBe(1);
   });
 
   it.each([

@@ -9,11 +9,11 @@ export const billing: typeof english = {
   terms: 'AGB',
   privacy: 'Datenschutz',
   offer: {
-    title: 'Alle deine Spots',
+    title: 'Ohne Limit',
     message: 'Sammle all deine Reviere in einer Liste und sieh sofort, wo es am besten wird.',
     limitMessage:
       'Deine {{limit}} kostenlosen Plätze sind belegt. Mit Pro folgst du {{name}} und jedem weiteren Spot.',
-    freeNote: 'Vorhersage und Chat bleiben für alle kostenlos.',
+    freeNote: 'Prognose und Chat bleiben für alle kostenlos.',
     price: 'Einmalig {{price}}',
     priceNote: 'Du zahlst nur einmal. Kein Abo.',
     priceLoading: 'Preis wird geladen …',
@@ -57,7 +57,7 @@ export const billing: typeof english = {
     pending: {
       title: 'Zahlung steht aus',
       message:
-        'Der Store wartet auf deine Zahlung oder eine Freigabe. Kauf nicht noch einmal: Stell den Kauf danach hier oder in den Einstellungen wieder her.',
+        'Der Store wartet auf deine Zahlung oder eine Freigabe. Danach kannst du den Kauf hier oder in den Einstellungen wiederherstellen.',
       action: 'Erneut prüfen',
     },
     unverified: {
@@ -90,7 +90,7 @@ export const billing: typeof english = {
     label: 'Anzeige',
     description: 'Anzeige: {{text}}',
     proPromotion: 'Mit Pro folgst du jedem Spot',
-    remove: 'Werbung entfernen',
+    remove: 'Werbefrei',
     report: 'Anzeige melden',
     reportSubject: 'Meldung zur Anzeige {{id}}: {{text}}',
   },
