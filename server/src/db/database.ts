@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit';
 import { createPool, type TypeCast } from 'mysql2';
 import type { Pool, PoolConnection, QueryResult, ResultSetHeader } from 'mysql2/promise';
-import pTimeout from 'p-timeout';
 
 import { isConnectionError } from './errors.ts';
+import { applyTimeout } from './timeout.ts';
 
 export type Database = Pool;
 
@@ -49,6 +49,8 @@ export function createDatabase(databaseUrl: string, connectionLimit = CONNECTION
     decimalNumbers: true,
     stringifyObjects: true,
     typeCast: castBooleans,
+    // Capturing a stack for every query is slow.
+    trace: false,
   });
   pool.on('connection', (connection) => {
     for (const sql of SESSION_STATEMENTS) {
@@ -63,10 +65,11 @@ export function createDatabase(databaseUrl: string, connectionLimit = CONNECTION
 export async function acquireConnection(database: Database): Promise<PoolConnection> {
   const pendingConnection = database.getConnection();
   try {
-    return await pTimeout(pendingConnection, {
-      milliseconds: ACQUIRE_TIMEOUT_MS,
-      message: `No database connection available: timeoutMs=${ACQUIRE_TIMEOUT_MS}`,
-    });
+    return await applyTimeout(
+      pendingConnection,
+      ACQUIRE_TIMEOUT_MS,
+      'No database connection available',
+    );
   } catch (error) {
     // The pool cannot cancel a queued request, so its connection may still arrive.
     pendingConnection.then((connection) => connection.release(), noop);
@@ -80,10 +83,11 @@ async function queryConnection(
   values: unknown[],
 ): Promise<QueryResult> {
   try {
-    const [result] = await pTimeout(connection.query(sql, values), {
-      milliseconds: QUERY_TIMEOUT_MS,
-      message: `No response from the database: timeoutMs=${QUERY_TIMEOUT_MS}`,
-    });
+    const [result] = await applyTimeout(
+      connection.query(sql, values),
+      QUERY_TIMEOUT_MS,
+      'No response from the database',
+    );
     return result;
   } catch (error) {
     if (isConnectionError(error)) connection.destroy();

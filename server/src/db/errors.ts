@@ -1,5 +1,3 @@
-import { TimeoutError } from 'p-timeout';
-
 const CONNECTION_ERROR_CODES = [
   'EAI_AGAIN',
   'ECONNREFUSED',
@@ -28,11 +26,7 @@ function isFatalError(error: unknown): boolean {
 
 /** The database is unreachable, stalled or overloaded, so a later attempt can succeed. */
 export function isConnectionError(error: unknown): boolean {
-  return (
-    error instanceof TimeoutError ||
-    isFatalError(error) ||
-    hasErrorCode(error, CONNECTION_ERROR_CODES)
-  );
+  return isFatalError(error) || hasErrorCode(error, CONNECTION_ERROR_CODES);
 }
 
 export function isDeadlockError(error: unknown): boolean {
