@@ -22,6 +22,11 @@ test('choosing an area', async ({ page, device, t, captureScreen }) => {
   await page.getByRole('radio', { name: '500 km' }).click();
   await expect(page.getByRole('button', FIRST_RESULT)).toBeVisible();
   await captureScreen('recommend-other-time-zone');
+
+  await page.getByRole('button', { name: t('search.locate') }).click();
+  await expect(page.getByText(t('search.location.denied.title'))).toBeVisible();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await captureScreen('recommend-moved-map');
 });
 
 test.describe('with location', () => {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { MapCard } from '@/components/map/map-card';
 import { createSpotMarker } from '@/components/map/spot-marker';
@@ -11,7 +10,7 @@ import type { MapMarker } from '@/services/map-view';
 
 import type { RecommendationArea } from './use-recommendation-area';
 
-const WINDOW_HEIGHT_SHARES = { choosing: 0.32, results: 0.23 };
+const MAP_HEIGHT = 196;
 /** Leaves room for markers on the circle. */
 const CIRCLE_MARGIN_FACTOR = 1.15;
 
@@ -29,7 +28,6 @@ function createNumberedMarker({ spot, window }: Recommendation, index: number): 
 export function RecommendMap({ area, recommendations, onOpenSpot }: RecommendMapProps): ReactNode {
   const { circle } = area;
   const { MapView } = useAppServices();
-  const windowHeight = useWindowDimensions().height;
   const { data: spots = [] } = useSpotSearch(
     { query: '', limit: MAX_SPOT_COUNT },
     { isEnabled: MapView !== null && !circle },
@@ -42,7 +40,7 @@ export function RecommendMap({ area, recommendations, onOpenSpot }: RecommendMap
 
   return (
     <MapCard
-      height={Math.round(windowHeight * WINDOW_HEIGHT_SHARES[circle ? 'results' : 'choosing'])}
+      height={MAP_HEIGHT}
       bounds={
         circle
           ? getCircleBounds(circle.center, circle.radiusKm * CIRCLE_MARGIN_FACTOR)

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
@@ -26,6 +27,7 @@ export function RecommendScreen(): ReactNode {
   const { deviceTimeZone } = useAppLocale();
   const nowMs = useNowMs();
   const area = useRecommendationArea();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { center, circle, locationFailure } = area;
@@ -36,6 +38,10 @@ export function RecommendScreen(): ReactNode {
   const recommendations = (query.data?.recommendations ?? []).filter((recommendation) =>
     isRecommendationCurrent(recommendation, nowMs),
   );
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [center]);
 
   function openSpot(id: string): void {
     router.push({ pathname: '/spot/[id]', params: { id, date } });
@@ -54,6 +60,7 @@ export function RecommendScreen(): ReactNode {
           <IconButton icon={Search} label={t('recommend.picker.open')} onPress={openSheet} />
         )
       }
+      scrollRef={scrollRef}
       onRefresh={async () => circle && query.refetch()}
     >
       <DayControl date={date} timeZone={timeZone} onChange={setChosenDate} />

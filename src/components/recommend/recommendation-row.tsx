@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { GradeBadge } from '@/components/ui/grade-badge';
 import { Icon } from '@/components/ui/icon';
+import { RangeText } from '@/components/ui/range-text';
 import { StatusTag } from '@/components/ui/status-tag';
 import { Text } from '@/components/ui/text';
 import { SPACING, type ColorName } from '@/constants/theme';
@@ -119,9 +120,9 @@ function RowNote({ text, color, icon }: RowNoteProps): ReactNode {
   return (
     <View style={styles.note}>
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant={icon ? 'noteStrong' : 'note'} color={color} style={styles.noteText}>
-        {text}
-      </Text>
+      <View style={styles.noteText}>
+        <RangeText variant={icon ? 'noteStrong' : 'note'} color={color} text={text} />
+      </View>
     </View>
   );
 }

@@ -6,7 +6,7 @@ export const search: typeof english = {
   following: '{{region}} · Gefolgt',
   statuses: { ready: 'Bereit', learning: 'Lernt', estimating: 'Schätzung', catalogue: 'Katalog' },
   showAll: 'Alle Spots zeigen',
-  locate: 'Meinen Standort verwenden',
+  locate: 'Standort verwenden',
   area: {
     action: 'Hier suchen',
     reset: 'Alle zeigen',

@@ -8,7 +8,7 @@ export const recommend = {
     spot: 'Around {{name}}',
   },
   start: {
-    title: 'Where do you want to ride?',
+    title: 'Where are you headed?',
     withMap: 'Move the map to an area or tap a spot, and we’ll rank the beaches around it.',
     withoutMap: 'Name a spot, and we’ll rank the beaches around it.',
   },
