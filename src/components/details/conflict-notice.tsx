@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
@@ -13,6 +13,11 @@ import { useDetailTexts } from './use-detail-texts';
 export function ConflictNotice({ revision }: { revision: SpotDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatValue, formatByline } = useDetailTexts();
+
+  // With the keyboard open, the notice can lie above the visible area.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, [revision.revision]);
 
   return (
     <>

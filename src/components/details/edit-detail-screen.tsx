@@ -20,7 +20,6 @@ import { useDetailEditor } from './use-detail-editor';
 import { useDetailHeader } from './use-detail-header';
 
 export function EditDetailScreen({ params }: DetailScreenProps): ReactNode {
-  const { t } = useTranslation();
   const query = useSpotDetails(params.id);
   const header = useDetailHeader(params);
 

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { Text } from '@/components/ui/text';
+import { RADII, SPACING } from '@/constants/theme';
 import { isConflictError, useRevertDetail } from '@/hooks/use-spot-details';
+import { useTheme } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorText } from '@/services/error-text';
 
@@ -28,6 +30,7 @@ export function RevertSheet({
   onClose,
 }: RevertSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const showToast = useToast();
   const mutation = useRevertDetail(params);
 
@@ -56,9 +59,13 @@ export function RevertSheet({
       onConfirm={revertDetail}
       onClose={onClose}
     >
-      <Card>
+      <View style={[styles.quote, { backgroundColor: colors.inset }]}>
         <Text>{text}</Text>
-      </Card>
+      </View>
     </ConfirmationSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  quote: { padding: SPACING.xl, borderRadius: RADII.badge },
+});

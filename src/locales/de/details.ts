@@ -26,7 +26,7 @@ export const details: typeof english = {
     maxM: 'Höchster Wasserstand',
     unit: 'm',
     noLimit: 'Keine Grenze',
-    effect: 'Liegt die Tide außerhalb dieses Bereichs, rutscht der Spot in den Tipps nach unten.',
+    effect: 'Passt der Wasserstand nicht, rutscht der Spot in den Tipps nach unten.',
     extremes: 'Diese Woche reicht die Tide von {{min}} bis {{max}} m.',
   },
   editor: {

@@ -24,7 +24,7 @@ export const details = {
     maxM: 'Highest usable level',
     unit: 'm',
     noLimit: 'No limit',
-    effect: 'Recommend ranks this spot lower when the tide is outside this range.',
+    effect: 'Recommend ranks this spot lower when the tide is outside the usable levels.',
     extremes: 'This week the tide runs from {{min}} to {{max}} m.',
   },
   editor: {
