@@ -20,6 +20,9 @@ CREATE TABLE IF NOT EXISTS spots (
   curated_rank INT NOT NULL DEFAULT 0,
   -- Digest of the catalogue entry, so that a start skips the unchanged ones.
   catalogue_hash CHAR(64) CHARACTER SET ascii NULL,
+  -- The latest value keys the cached search responses of all instances.
+  row_updated_at TIMESTAMP(6) NOT NULL DEFAULT CURRENT_TIMESTAMP(6) ON UPDATE CURRENT_TIMESTAMP(6),
+  INDEX (row_updated_at),
   INDEX (lat, lon),
   INDEX (curated_rank),
   INDEX (country, curated_rank),

@@ -9,10 +9,7 @@ import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import type { Clock } from './domain/time.ts';
 import { createForecastCache, type ForecastCache } from './features/forecasts/forecast-cache.ts';
-import {
-  createPopularSpotCache,
-  type PopularSpotCache,
-} from './features/spots/popular-spot-cache.ts';
+import { createSearchCache, type SearchCache } from './features/spots/search-cache.ts';
 import { type BackgroundTasks, createBackgroundTasks } from './jobs/background-tasks.ts';
 import { createEventBus, type EventBus } from './realtime/event-bus.ts';
 
@@ -37,7 +34,7 @@ export interface Connections {
 /** The external dependencies plus the connections and caches of one server instance. */
 export interface Dependencies extends ExternalDependencies, Connections {
   forecastCache: ForecastCache;
-  popularSpotCache: PopularSpotCache;
+  searchCache: SearchCache;
 }
 
 function openConnections({ config, logger }: ExternalDependencies): Connections {
@@ -56,6 +53,6 @@ export function createDependencies(
     ...external,
     ...connections,
     forecastCache: createForecastCache(connections.database),
-    popularSpotCache: createPopularSpotCache(connections.database, external.clock),
+    searchCache: createSearchCache(connections.database, external.clock),
   };
 }

@@ -10,10 +10,14 @@ export class SerializedJson<Body> {
   readonly bytes: Buffer;
   readonly gzipBytes: Buffer;
   readonly etag: string;
+  /** The size of both encodings, for the limit of a cache. */
+  readonly byteCount: number;
 
   constructor(body: Body) {
     this.bytes = Buffer.from(JSON.stringify(body));
-    this.gzipBytes = gzipSync(this.bytes);
+    // The copy releases the rest of zlib's 16 KiB output buffer.
+    this.gzipBytes = Buffer.from(gzipSync(this.bytes));
+    this.byteCount = this.bytes.length + this.gzipBytes.length;
     this.etag = `W/"${createHash('sha1').update(this.bytes).digest('base64url')}"`;
   }
 }

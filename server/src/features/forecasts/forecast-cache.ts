@@ -49,7 +49,7 @@ export function createForecastCache(queryable: Queryable): ForecastCache {
     loadRevision: (spotId) => revisionLoader.load(spotId),
     responses: new LRUCache({
       maxSize: MAX_SIZE_BYTES,
-      sizeCalculation: ({ bytes, gzipBytes }) => bytes.length + gzipBytes.length,
+      sizeCalculation: ({ byteCount }) => byteCount,
     }),
   };
 }

@@ -14,12 +14,11 @@ export const spotRoutes: Route[] = [
     access: 'public',
     query: spotSearchSchema,
     response: spotListSchema,
-    handleRequest: async ({ database, popularSpotCache }, { query }) => ({
-      spots:
-        query.sort === 'popular'
-          ? await popularSpotCache.fetchSpots(query)
-          : await selectSpotsBySearch(database, query),
-    }),
+    // Map bounds never repeat, so their responses would only displace others from the cache.
+    handleRequest: async ({ database, searchCache }, { query }) =>
+      query.south === undefined
+        ? searchCache.fetchResponse(query)
+        : { spots: await selectSpotsBySearch(database, query) },
   }),
   defineRoute({
     operationId: 'getSpot',

@@ -11,6 +11,7 @@ interface SqlFragment {
 const EXACT_NAME_RANK = TERM_PRIORITY.nameStart - 1;
 const SEPARATE_WORDS_RANK = TERM_PRIORITY.keyword + 1;
 const FOLLOWER_COUNT_SQL = '(SELECT COUNT(*) FROM follows WHERE follows.spot_id = spots.id)';
+const SORT_KEYS = 'follower_count DESC, match_rank, result_rank, result_id';
 
 function buildPrefixPattern(prefix: string): string {
   return `${prefix.replaceAll(/[%_]/g, '\\$&')}%`;
@@ -73,16 +74,16 @@ export async function selectSpotsBySearch(
 
   const matchJoin = words.length > 0 ? buildMatchJoin(words) : { sql: '', values: [] };
   const filter = buildFilter(search);
-  const sortKeys = [
-    ...(search.sort === 'popular' ? [`${FOLLOWER_COUNT_SQL} DESC`] : []),
-    ...(words.length > 0 ? ['match_rank'] : []),
-    'curated_rank',
-    'spots.id',
-  ];
+  // Sorting whole rows would need a temporary table on disk, because of their JSON columns.
   return selectRows(
     queryable,
-    `SELECT ${SPOT_COLUMNS} FROM spots ${matchJoin.sql}
-     WHERE ${filter.sql} ORDER BY ${sortKeys.join(', ')} LIMIT ?`,
+    `SELECT ${SPOT_COLUMNS} FROM (
+       SELECT spots.id AS result_id, curated_rank AS result_rank,
+         ${search.sort === 'popular' ? FOLLOWER_COUNT_SQL : '0'} AS follower_count,
+         ${words.length > 0 ? 'match_rank' : '0'} AS match_rank
+       FROM spots ${matchJoin.sql} WHERE ${filter.sql} ORDER BY ${SORT_KEYS} LIMIT ?
+     ) AS results
+     STRAIGHT_JOIN spots ON spots.id = result_id ORDER BY ${SORT_KEYS}`,
     [...matchJoin.values, ...filter.values, search.limit ?? DEFAULT_SPOT_LIMIT],
   );
 }

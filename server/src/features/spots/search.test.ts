@@ -128,19 +128,31 @@ describe('filters and order', () => {
   });
 
   it.each([
-    ['08:00:59', []],
-    ['08:01:00', ['New']],
+    ['08:00:59', ['First', 'Followed']],
+    ['08:01:00', ['Followed', 'First']],
   ])(
-    'reuses the popular list of 08:00:00 for one minute: at %s it is %j',
+    'reuses the popular order of 08:00:00 for one minute: at %s it is %j',
     async (time, expectedNames) => {
+      await createSpot(server, { name: 'First', curatedRank: 1 });
+      const spot = await createSpot(server, { name: 'Followed', curatedRank: 2 });
+      const user = await createUser(server);
       await searchNames({ sort: 'popular' });
-      await createSpot(server, { name: 'New' });
+      await insertRow(server, 'follows', { userId: user.id, spotId: spot.id });
 
       server.clock.setTime(`2027-07-15T${time}Z`);
 
       expect(await searchNames({ sort: 'popular' })).toEqual(expectedNames);
     },
   );
+
+  it('reflects a changed spot at once in a repeated search', async () => {
+    await loadSpots({ name: 'Bol', status: 'catalogue' });
+    await searchNames({ status: 'estimating' });
+
+    await server.database.query("UPDATE spots SET status = 'estimating'");
+
+    expect(await searchNames({ status: 'estimating' })).toEqual(['Bol']);
+  });
 
   it.each([
     ['text of 101 characters', { query: 'a'.repeat(101) }, /query.*100/],
