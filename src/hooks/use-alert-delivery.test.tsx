@@ -44,7 +44,7 @@ describe('alerts in the open app', () => {
 
     act(() => pushGateway.tapNotification(getNotifications()[0]));
 
-    expect(getRoute()).toBe(ALERT_ROUTE);
+    await waitFor(() => expect(getRoute()).toBe(ALERT_ROUTE));
   });
 
   it('opens the spot and day of the notification that launched the app', async () => {

@@ -8,9 +8,8 @@ import { createPersistedStore } from '../storage/persisted-store';
 type AlertPresenter = (alert: ApiSchemas['Alert']) => Promise<void>;
 
 /** The alerts that this device has shown and that the server may not have recorded yet. */
-const unacknowledgedStore = createPersistedStore({
+export const unacknowledgedStore = createPersistedStore({
   name: 'unacknowledged-alerts',
-  version: 1,
   schema: z.array(z.object({ id: z.uuid(), grade: z.enum(GRADES) })),
   getDefaultState: () => [],
 });

@@ -7,7 +7,6 @@ import { createPersistedStore } from '../storage/persisted-store';
 /** The chosen minimum grade. The server stores it only on the follows that have alerts. */
 export const alertGradeStore = createPersistedStore<Grade>({
   name: 'alert-grade',
-  version: 1,
   schema: z.enum(GRADES),
   getDefaultState: () => 'good',
 });
