@@ -19,8 +19,8 @@ interface Installation {
 /** The storage keys and values of an installation that has completed onboarding. */
 export function buildStoredEntries({ deviceId, settings, user }: Installation) {
   return {
-    'store:device-id:v1': JSON.stringify(deviceId),
-    'store:settings:v1': JSON.stringify({ ...ONBOARDED_SETTINGS, ...settings }),
-    'store:profile:v1': JSON.stringify(user ?? null),
+    'store:device-id': JSON.stringify(deviceId),
+    'store:settings': JSON.stringify({ ...ONBOARDED_SETTINGS, ...settings }),
+    'store:profile': JSON.stringify(user ?? null),
   };
 }

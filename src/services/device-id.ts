@@ -5,7 +5,6 @@ import { createPersistedStore } from './storage/persisted-store';
 
 const deviceIdStore = createPersistedStore({
   name: 'device-id',
-  version: 1,
   schema: z.uuid(),
   getDefaultState: randomUUID,
 });

@@ -35,9 +35,8 @@ interface SessionState {
   isExpired: boolean;
 }
 
-const profileStore = createPersistedStore({
+export const profileStore = createPersistedStore({
   name: 'profile',
-  version: 1,
   schema: userProfileSchema.nullable(),
   getDefaultState: () => null,
 });

@@ -6,7 +6,6 @@ import { createPersistedStore } from './storage/persisted-store';
 
 export const settingsStore = createPersistedStore({
   name: 'settings',
-  version: 1,
   schema: settingsSchema,
   getDefaultState: () => getDefaultSettings(getLocales()[0]),
 });

@@ -5,7 +5,6 @@ import { createPersistedStore } from '../storage/persisted-store';
 /** The composer's text by spot id. */
 export const draftStore = createPersistedStore<Record<string, string>>({
   name: 'chat-drafts',
-  version: 1,
   schema: z.record(z.string(), z.string()),
   getDefaultState: () => ({}),
 });

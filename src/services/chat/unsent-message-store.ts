@@ -12,7 +12,6 @@ const storedMessageSchema = z
 /** Only the user retries these messages: sent much later, they would misreport the conditions. */
 export const unsentMessageStore = createPersistedStore({
   name: 'unsent-messages',
-  version: 1,
   schema: z.array(storedMessageSchema),
   getDefaultState: () => [],
 });

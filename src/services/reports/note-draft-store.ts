@@ -5,7 +5,6 @@ import { createPersistedStore } from '../storage/persisted-store';
 /** The form's note by spot id. Speeds are not kept, because an old one would prefill the form. */
 export const noteDraftStore = createPersistedStore<Record<string, string | undefined>>({
   name: 'report-note-drafts',
-  version: 1,
   schema: z.record(z.string(), z.string()),
   getDefaultState: () => ({}),
 });

@@ -8,14 +8,12 @@ import { createPersistedStore } from '../storage/persisted-store';
 
 export const promptScheduleStore = createPersistedStore<PromptSchedule>({
   name: 'wind-prompt',
-  version: 1,
   schema: z.object({ openUntilMs: z.number(), nextPromptMs: z.number() }),
   getDefaultState: () => ({ openUntilMs: 0, nextPromptMs: 0 }),
 });
 
 export const checkInRecordStore = createPersistedStore<CheckInRecord[]>({
   name: 'check-in-records',
-  version: 1,
   schema: z.array(
     z.object({
       userId: z.string(),

@@ -27,7 +27,6 @@ export type QueueEntry = z.infer<typeof queueEntrySchema>;
 /** The unsent reports of every user of this device, oldest first. */
 export const reportQueueStore = createPersistedStore<QueueEntry[]>({
   name: 'report-queue',
-  version: 1,
   // One corrupt entry must not discard the others.
   schema: z
     .array(queueEntrySchema.nullable().catch(null))

@@ -5,10 +5,9 @@ import { limitStorageToCurrentSize, memoryAsyncStorage } from '../../../test/mem
 import { createPersistedStore, restorePersistedStores } from './persisted-store';
 import { StorageError } from './storage-error';
 
-function createNoteStore(version = 1) {
+function createNoteStore() {
   return createPersistedStore({
     name: 'notes',
-    version,
     schema: z.array(z.string()),
     getDefaultState: () => [],
   });
@@ -28,19 +27,11 @@ it.each([
   ['truncated JSON', '["gus'],
   ['another shape', '{"note":1}'],
 ])('uses the default state in place of %s', async (_description, text) => {
-  await memoryAsyncStorage.setItem('store:notes:v1', text);
+  await memoryAsyncStorage.setItem('store:notes', text);
 
   await restorePersistedStores();
 
   expect(createNoteStore().getState()).toEqual([]);
-});
-
-it('ignores the state of an earlier version', async () => {
-  await createNoteStore(1).saveState(['gusty']);
-
-  await restorePersistedStores();
-
-  expect(createNoteStore(2).getState()).toEqual([]);
 });
 
 it('drops cached queries to save its state when the storage is full', async () => {
@@ -49,7 +40,7 @@ it('drops cached queries to save its state when the storage is full', async () =
 
   await createNoteStore().saveState(['gusty']);
 
-  expect(await memoryAsyncStorage.getAllKeys()).toEqual(['store:notes:v1']);
+  expect(await memoryAsyncStorage.getAllKeys()).toEqual(['store:notes']);
 });
 
 it('rejects when the storage is full and holds no cached query', async () => {

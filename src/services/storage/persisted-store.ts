@@ -12,9 +12,12 @@ import {
 import { StorageError } from './storage-error';
 
 interface PersistedStoreOptions<State> {
+  /** Part of the storage key, so it cannot change after a release. */
   name: string;
-  /** Part of the storage key: raising it discards the state that earlier versions wrote. */
-  version: number;
+  /**
+   * Must accept what every earlier release wrote: give a new field a default and convert an
+   * earlier shape with a transform. released-entries.test.tsx holds the released shapes.
+   */
   schema: ZodType<State>;
   /** Used when nothing is stored or the stored value fails `schema`. */
   getDefaultState: () => State;
@@ -47,11 +50,10 @@ async function writeEntry(key: string, text: string): Promise<void> {
 
 export function createPersistedStore<State>({
   name,
-  version,
   schema,
   getDefaultState,
 }: PersistedStoreOptions<State>): PersistedStore<State> {
-  const key = `${STORE_KEY_PREFIX}${name}:v${version}`;
+  const key = STORE_KEY_PREFIX + name;
   const readState = (): State => parseEntry(storedEntries.get(key), schema) ?? getDefaultState();
   const { setState, ...readonlyStore } = createStore(readState);
   restoreCallbacks.add(() => {
