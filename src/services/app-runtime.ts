@@ -9,6 +9,7 @@ import { startClock } from './clock-store';
 import { recheckConnectivity, watchConnectivity } from './connectivity';
 import { getDeviceId } from './device-id';
 import { restoreLocalData } from './local-data';
+import { startNetworkErrorRetry } from './query/network-error-retry';
 import { createQueryClient } from './query/query-client';
 import { createQueryPersister } from './query/query-persister';
 import { sessionStore } from './session-store';
@@ -52,6 +53,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
       startClock(),
       watchAppFocus(),
       watchConnectivity(services.apiBaseUrl),
+      startNetworkErrorRetry(queryClient),
       persister.subscribeToQueries(),
     ];
     return () => {
