@@ -4,6 +4,7 @@ import { getAge } from './age';
 import { formatClockRange, formatClockTime, formatDifferingUtcOffset } from './clock-format';
 import { getCompassPoint } from './compass';
 import { isCountryCode } from './country';
+import { getDateTimeFormat, getNumberFormat } from './intl-formats';
 import type { Language } from './language';
 import { countDaysBetween, getLocalDate } from './local-time';
 import type { Instant } from './time';
@@ -95,7 +96,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
   }
 
   function formatCalendarDate(date: string, fields: Intl.DateTimeFormatOptions): string {
-    return new Date(date).toLocaleDateString(languageTag, { ...fields, timeZone: 'UTC' });
+    return getDateTimeFormat(languageTag, { ...fields, timeZone: 'UTC' }).format(new Date(date));
   }
 
   function formatWeekday(date: string, width: WeekdayWidth = 'long'): string {
@@ -129,7 +130,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatTemp: (tempC) => `${formatTempValue(tempC)} ${t(`common.tempUnits.${tempUnit}`)}`,
     formatShortTemp: (tempC) => `${formatTempValue(tempC)}°`,
     formatDecimal: (value, maximumFractionDigits = 1) =>
-      value.toLocaleString(languageTag, { maximumFractionDigits }),
+      getNumberFormat(languageTag, { maximumFractionDigits }).format(value),
     formatDirection: (directionDeg) => t(`common.compass.${getCompassPoint(directionDeg)}`),
     formatTimeOfDay: (instant, timeZone) =>
       formatClockTime(instant, { timeZone, is24Hour, hasMinutes: true }),

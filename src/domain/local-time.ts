@@ -1,3 +1,4 @@
+import { getDateTimeFormat } from './intl-formats';
 import { DAY_MS, getEpochMs, type Instant, MINUTE_MS } from './time';
 
 export interface LocalTime {
@@ -7,27 +8,38 @@ export interface LocalTime {
   minute: number;
 }
 
-// Constructing a DateTimeFormat is slow on Hermes, and a forecast converts 168 hours.
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+/** Names the device's zone without Intl. Accepted wherever this module takes a `timeZone`. */
+export const SYSTEM_TIME_ZONE = 'system';
 
 function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
+  return getDateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
+}
+
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getNumericFormat(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function getSystemWallClock(instant: Instant): Date {
+  const epochMinutes = Math.floor(getEpochMs(instant) / MINUTE_MS);
+  return new Date((epochMinutes - new Date(instant).getTimezoneOffset()) * MINUTE_MS);
 }
 
 /** Returns a Date whose UTC fields hold the wall-clock time in `timeZone`, to the minute. */
 function getWallClock(instant: Instant, timeZone: string): Date {
+  if (timeZone === SYSTEM_TIME_ZONE) return getSystemWallClock(instant);
   const text = getNumericFormat(timeZone).format(new Date(instant));
   const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
   // With `hour12: false`, some engines write midnight as 24.
