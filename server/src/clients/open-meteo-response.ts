@@ -15,9 +15,13 @@ export const HOURLY_VARIABLES: Record<keyof ModelValues, string> = {
   weatherCode: 'weather_code',
 };
 
-const hourlySchema = z
-  .object({ time: z.array(z.number()) })
-  .catchall(z.array(z.number().nullable()));
+/** A location has about 20,000 values, for each of which `z.array` would allocate a result. */
+const columnSchema = z.custom<(number | null)[]>(
+  (column) =>
+    Array.isArray(column) && column.every((value) => value === null || Number.isFinite(value)),
+  'Expected an array of numbers and nulls',
+);
+const hourlySchema = z.object({ time: z.array(z.number()) }).catchall(columnSchema);
 const locationsSchema = z.array(z.object({ hourly: hourlySchema }));
 
 type HourlyColumns = z.infer<typeof hourlySchema>;

@@ -8,6 +8,13 @@ export interface TimeRange {
   endMs: number;
 }
 
+export function getEnclosingRange(ranges: readonly TimeRange[]): TimeRange {
+  return {
+    startMs: Math.min(...ranges.map(({ startMs }) => startMs)),
+    endMs: Math.max(...ranges.map(({ endMs }) => endMs)),
+  };
+}
+
 /** Returns the calendar date in `timeZone` as `YYYY-MM-DD`. */
 export function getLocalDate(timeMs: number, timeZone: string): string {
   return DateTime.fromMillis(timeMs, { zone: timeZone }).toFormat(DATE_FORMAT);

@@ -1,10 +1,14 @@
 import { createTidePredictor, type TidePrediction } from '@neaps/tide-predictor';
+import { LRUCache } from 'lru-cache';
 
 import type { TimeRange } from '../local-time.ts';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time.ts';
 
 /** Spacing of the times at which heights are evaluated. */
 export const TIDE_RESOLUTION_MS = 10 * MINUTE_MS;
+const STEPS_PER_DAY = DAY_MS / TIDE_RESOLUTION_MS;
+/** Covers the UTC days of a forecast. */
+const CACHED_DAY_COUNT = 10;
 
 export interface TideConstituent {
   name: string;
@@ -31,26 +35,41 @@ function createPredictor({ constituents, meanSeaLevelM }: TideHarmonics): TidePr
   return createTidePredictor(constituents, { offset: meanSeaLevelM });
 }
 
+/** Many spots, windows and requests read the same few days of one station. */
+const dayTimelinesByHarmonics = new WeakMap<TideHarmonics, LRUCache<number, number[]>>();
+
+/** One timeline shares the astronomical terms, which cost far more than a point does. */
+function predictDayTimelineM(harmonics: TideHarmonics, dayIndex: number): number[] {
+  return createPredictor(harmonics)
+    .getTimelinePrediction({
+      start: new Date(dayIndex * DAY_MS),
+      end: new Date((dayIndex + 1) * DAY_MS),
+      timeFidelity: TIDE_RESOLUTION_MS / SECOND_MS,
+    })
+    .map(({ level }) => level);
+}
+
 /** Returns heights above chart datum. Each of `timesMs` is rounded to `TIDE_RESOLUTION_MS`. */
 export function predictTideHeightsM(
   harmonics: TideHarmonics,
   timesMs: readonly number[],
 ): number[] {
-  if (timesMs.length === 0) return [];
+  const dayTimelines =
+    dayTimelinesByHarmonics.get(harmonics) ??
+    new LRUCache<number, number[]>({
+      max: CACHED_DAY_COUNT,
+      memoMethod: (dayIndex) => predictDayTimelineM(harmonics, dayIndex),
+    });
+  dayTimelinesByHarmonics.set(harmonics, dayTimelines);
 
-  // One timeline shares the astronomical terms, which cost far more than a point does.
-  const stepIndexes = timesMs.map((timeMs) => Math.round(timeMs / TIDE_RESOLUTION_MS));
-  const firstStepIndex = Math.min(...stepIndexes);
-  const timeline = createPredictor(harmonics).getTimelinePrediction({
-    start: new Date(firstStepIndex * TIDE_RESOLUTION_MS),
-    end: new Date((Math.max(...stepIndexes) + 1) * TIDE_RESOLUTION_MS),
-    timeFidelity: TIDE_RESOLUTION_MS / SECOND_MS,
-  });
-
-  return stepIndexes.map((stepIndex) => {
-    const point = timeline[stepIndex - firstStepIndex];
-    if (!point) throw new RangeError(`The tide timeline has no point for stepIndex ${stepIndex}`);
-    return point.level;
+  return timesMs.map((timeMs) => {
+    const stepIndex = Math.round(timeMs / TIDE_RESOLUTION_MS);
+    const dayIndex = Math.floor(stepIndex / STEPS_PER_DAY);
+    const heightM = dayTimelines.memo(dayIndex)[stepIndex - dayIndex * STEPS_PER_DAY];
+    if (heightM === undefined) {
+      throw new RangeError(`The tide timeline has no point for stepIndex ${stepIndex}`);
+    }
+    return heightM;
   });
 }
 

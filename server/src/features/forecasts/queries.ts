@@ -42,25 +42,25 @@ export async function selectComputedForecast(
   return row && decompressJson<ComputedForecast>(row.content);
 }
 
-export async function upsertComputedForecast(
+export async function upsertComputedForecasts(
   queryable: Queryable,
   spotId: string,
-  forecast: ComputedForecast,
+  forecasts: readonly ComputedForecast[],
 ): Promise<void> {
-  const { sport, updatedAt, days } = forecast;
+  const rows = await Promise.all(
+    forecasts.map(async (forecast) => [
+      spotId,
+      forecast.sport,
+      forecast.updatedAt && new Date(forecast.updatedAt),
+      JSON.stringify(forecast.days),
+      await compressJson(forecast),
+    ]),
+  );
   await executeStatement(
     queryable,
-    `INSERT INTO forecasts (spot_id, sport, updated_at, days, content) VALUES (?)
+    `INSERT INTO forecasts (spot_id, sport, updated_at, days, content) VALUES ?
      ON DUPLICATE KEY UPDATE
        updated_at = VALUES(updated_at), days = VALUES(days), content = VALUES(content)`,
-    [
-      [
-        spotId,
-        sport,
-        updatedAt && new Date(updatedAt),
-        JSON.stringify(days),
-        await compressJson(forecast),
-      ],
-    ],
+    [rows],
   );
 }

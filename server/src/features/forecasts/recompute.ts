@@ -8,7 +8,7 @@ import { extractSummaryFacts } from '../../domain/summary/facts.ts';
 import { replaceSummaryFacts } from '../summaries/queries.ts';
 import { formatSharedFields, formatSportFields, predictHourlyTidesM } from './forecast-format.ts';
 import { loadForecastInputs } from './inputs.ts';
-import { upsertComputedForecast } from './queries.ts';
+import { upsertComputedForecasts } from './queries.ts';
 import { selectModelRun, type StoredModelRun } from './run-queries.ts';
 import { renewForecastVersion } from './state-queries.ts';
 import {
@@ -35,22 +35,25 @@ export async function publishForecast(
   const weatherDays = computeWeatherDays(run.hours, spotModel, now.getTime());
   const sharedFields = formatSharedFields(inputs, run, weatherDays, now.getTime());
   const tidesM = predictHourlyTidesM(inputs, weatherDays);
-
-  await deleteUnendedWindows(transaction, spotId, now);
-  for (const sport of SPORTS) {
+  const gradedSports = SPORTS.map((sport) => {
     const context = { sport, site: spot, fetchedAtMs: run.fetchedAtMs, tide, frozenWindows };
-    const days = weatherDays.map((day) => gradeDay(day, context));
-    const forecast = { ...formatSportFields(spotId, sport, days, tidesM), ...sharedFields };
-    const windows = days.flatMap((day) => day.windows);
-    const dayFacts = days.map((day) => ({
-      date: day.date,
-      facts: extractSummaryFacts(day, spot.timeZone),
-    }));
+    return { sport, days: weatherDays.map((day) => gradeDay(day, context)) };
+  });
 
-    await upsertComputedForecast(transaction, spotId, forecast);
-    await insertSessionWindows(transaction, spotId, windows);
-    await replaceSummaryFacts(transaction, { spotId, sport }, dayFacts, now);
-  }
+  const windows = gradedSports.flatMap(({ days }) => days.flatMap((day) => day.windows));
+  await deleteUnendedWindows(transaction, spotId, now);
+  await insertSessionWindows(transaction, spotId, windows);
+
+  const forecasts = gradedSports.map(({ sport, days }) => ({
+    ...formatSportFields(spotId, sport, days, tidesM),
+    ...sharedFields,
+  }));
+  await upsertComputedForecasts(transaction, spotId, forecasts);
+
+  const dayFacts = gradedSports.flatMap(({ sport, days }) =>
+    days.map((day) => ({ sport, date: day.date, facts: extractSummaryFacts(day, spot.timeZone) })),
+  );
+  await replaceSummaryFacts(transaction, spotId, dayFacts, now);
 }
 
 /**

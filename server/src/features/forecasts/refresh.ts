@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, Semaphore } from 'es-toolkit';
 import pMap from 'p-map';
 
 import { runInTransaction } from '../../db/transaction.ts';
@@ -11,6 +11,7 @@ import {
   mergeModelHours,
   type ModelRun,
 } from '../../domain/forecast/model-run.ts';
+import { getEnclosingRange } from '../../domain/local-time.ts';
 import type { Spot } from '../spots/schemas.ts';
 import { insertArchivedModelHours } from './archive-queries.ts';
 import { publishForecast } from './recompute.ts';
@@ -25,9 +26,11 @@ import {
 type RefreshDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger' | 'weather'>;
 
 /** Parsing one response blocks the event loop, so a batch stays small. */
-const BATCH_SIZE = 10;
-/** A batch spends most of its time waiting for the weather server or the database. */
-const BATCH_CONCURRENCY = 3;
+const BATCH_SIZE = 5;
+/** Batches wait for the weather server while others are stored. */
+const BATCH_CONCURRENCY = 4;
+/** Each query of an API request waits for one computing step of every spot that is being stored. */
+const STORE_CONCURRENCY = 2;
 
 async function storeRefresh(
   { database, clock, weather: { source } }: RefreshDependencies,
@@ -58,6 +61,7 @@ async function storeRefresh(
 async function refreshBatch(
   dependencies: RefreshDependencies,
   spots: readonly Spot[],
+  storeSemaphore: Semaphore,
   signal?: AbortSignal,
 ): Promise<void> {
   const { database, clock, logger, weather } = dependencies;
@@ -70,10 +74,7 @@ async function refreshBatch(
 
   const fetchedAtMs = clock.getTime().getTime();
   const horizons = spots.map(({ timeZone }) => getHorizonRange(fetchedAtMs, timeZone));
-  const range = {
-    startMs: Math.min(...horizons.map(({ startMs }) => startMs)),
-    endMs: Math.max(...horizons.map(({ endMs }) => endMs)),
-  };
+  const range = getEnclosingRange(horizons);
   let series: ModelHour[][];
   try {
     series = await weather.fetchModelHours({ locations: spots, range, signal });
@@ -82,11 +83,14 @@ async function refreshBatch(
   }
 
   for (const [index, spot] of spots.entries()) {
-    if (signal?.aborted) return;
+    await storeSemaphore.acquire();
     try {
+      if (signal?.aborted) return;
       await storeRefresh(dependencies, spot, { fetchedAtMs, hours: series[index] ?? [] });
     } catch (error) {
       await handleFailure(error, [spot]);
+    } finally {
+      storeSemaphore.release();
     }
   }
 }
@@ -100,10 +104,11 @@ export async function refreshSpots(
   spots: readonly Spot[],
   signal?: AbortSignal,
 ): Promise<void> {
+  const storeSemaphore = new Semaphore(STORE_CONCURRENCY);
   await pMap(
     chunk(spots, BATCH_SIZE),
     async (batch) => {
-      if (!signal?.aborted) await refreshBatch(dependencies, batch, signal);
+      if (!signal?.aborted) await refreshBatch(dependencies, batch, storeSemaphore, signal);
     },
     { concurrency: BATCH_CONCURRENCY },
   );

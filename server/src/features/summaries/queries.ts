@@ -44,21 +44,21 @@ function getPendingRowValues({
 /** Keeps the rows whose facts are unchanged, with their AI text, and replaces all others. */
 export async function replaceSummaryFacts(
   transaction: Queryable,
-  { spotId, sport }: Omit<SummaryFilter, 'language'>,
-  dayFacts: readonly DayFacts[],
+  spotId: string,
+  dayFacts: readonly (DayFacts & { sport: Sport })[],
   now: Date,
 ): Promise<void> {
-  const days = dayFacts.map(({ date, facts }) => {
+  const days = dayFacts.map(({ sport, date, facts }) => {
     const json = JSON.stringify(facts);
-    return { date, json, hash: createHash('sha1').update(json).digest('hex') };
+    return { sport, date, json, hash: createHash('sha1').update(json).digest('hex') };
   });
   await executeStatement(
     transaction,
-    'DELETE FROM summaries WHERE spot_id = ? AND sport = ? AND (local_date, facts_hash) NOT IN (?)',
-    [spotId, sport, days.map(({ date, hash }) => [date, hash])],
+    'DELETE FROM summaries WHERE spot_id = ? AND (sport, local_date, facts_hash) NOT IN (?)',
+    [spotId, days.map(({ sport, date, hash }) => [sport, date, hash])],
   );
   const rows = LANGUAGES.flatMap((language) =>
-    days.map(({ date, json, hash }) => [spotId, sport, language, date, json, hash, now]),
+    days.map(({ sport, date, json, hash }) => [spotId, sport, language, date, json, hash, now]),
   );
   await executeStatement(
     transaction,
