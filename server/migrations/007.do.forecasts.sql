@@ -39,6 +39,7 @@ CREATE TABLE IF NOT EXISTS forecasts (
   -- The computed part of the response, as gzip-compressed JSON.
   content MEDIUMBLOB NOT NULL,
   PRIMARY KEY (spot_id, sport),
+  INDEX (updated_at),
   FOREIGN KEY (spot_id) REFERENCES spots (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
