@@ -15,7 +15,7 @@ import { dailyWindSchema, type FixedWeather } from './fixed-weather.ts';
 const clockSchema = z.object({ time: z.iso.datetime() });
 const sessionSchema = z.object({ login: z.enum(['rider', 'pro', 'moderator']) });
 
-export async function runJobByName(dependencies: Dependencies, name: string): Promise<void> {
+async function runJobByName(dependencies: Dependencies, name: string): Promise<void> {
   const job = jobs.find((candidate) => candidate.name === name);
   if (!job) throw new Error(`No job has name=${name}`);
   await job.run(dependencies, new AbortController().signal);

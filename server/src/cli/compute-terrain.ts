@@ -2,7 +2,6 @@ import { Command } from 'commander';
 
 import { createRasterClient, type RasterClient } from '../clients/raster-client.ts';
 import { configSchema, parseConfig } from '../config.ts';
-import { createDatabase } from '../db/database.ts';
 import { systemClock } from '../domain/time.ts';
 import { readCatalogue } from '../features/spots/catalogue-files.ts';
 import {
@@ -12,8 +11,8 @@ import {
 } from '../features/terrain/batch.ts';
 import { formatTerrainReport, type SpotReport } from '../features/terrain/report.ts';
 import type { TerrainSpot } from '../features/terrain/service.ts';
-import { prepareDatabase } from '../prepare-database.ts';
 import { runEntryPoint } from '../process.ts';
+import { runWithDatabase } from './run-with-database.ts';
 
 const ENVIRONMENT_HELP = `
 Environment:
@@ -21,15 +20,11 @@ Environment:
                           start with an empty directory to list every tile
   DATABASE_URL            required unless --update-data-file is given`;
 
-async function updateDatabase(rasters: RasterClient, spots: TerrainSpot[]): Promise<SpotReport[]> {
+function updateDatabase(rasters: RasterClient, spots: TerrainSpot[]): Promise<SpotReport[]> {
   const config = parseConfig(configSchema.pick({ DATABASE_URL: true }), process.env);
-  const database = createDatabase(config.DATABASE_URL);
-  try {
-    await prepareDatabase({ config, database });
-    return await updateStoredTerrain({ database, clock: systemClock }, rasters, spots);
-  } finally {
-    await database.end();
-  }
+  return runWithDatabase(config, (database) =>
+    updateStoredTerrain({ database, clock: systemClock }, rasters, spots),
+  );
 }
 
 runEntryPoint(async () => {

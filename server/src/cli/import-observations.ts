@@ -2,7 +2,6 @@ import { Command } from 'commander';
 
 import { createOpenMeteoClient } from '../clients/open-meteo-client.ts';
 import { configSchema, parseConfig } from '../config.ts';
-import { createDatabase } from '../db/database.ts';
 import type { SpotFit } from '../domain/learning/spot-fit.ts';
 import { MINUTE_MS, systemClock } from '../domain/time.ts';
 import { MAX_STATION_HOUR_COUNT } from '../features/learning/evidence-queries.ts';
@@ -12,10 +11,10 @@ import { importStationHours } from '../features/learning/station-import.ts';
 import { readCatalogue } from '../features/spots/catalogue-files.ts';
 import { requireSpot } from '../features/spots/queries.ts';
 import { resolveInvocationPath } from '../invocation-path.ts';
-import { prepareDatabase } from '../prepare-database.ts';
 import { runEntryPoint } from '../process.ts';
 import { readObservationsFile } from './csv/observations-file.ts';
 import { createTimeZoneOption } from './csv/time-zone-option.ts';
+import { runWithDatabase } from './run-with-database.ts';
 
 /** The response holds every model's values from the first observation until today. */
 const BACKFILL_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -58,9 +57,7 @@ async function runImport(filePath: string, options: ImportOptions): Promise<void
     clock,
     timeoutMs: BACKFILL_TIMEOUT_MS,
   });
-  const database = createDatabase(config.DATABASE_URL);
-  try {
-    await prepareDatabase({ config, database });
+  await runWithDatabase(config, async (database) => {
     const spot = await requireSpot(database, spotId);
     const storedCount = await importStationHours({ database, clock, weather }, spot, stationHours);
     console.log(`${spot.name}: stored ${storedCount} of ${stationHours.length} hours`);
@@ -72,9 +69,7 @@ async function runImport(filePath: string, options: ImportOptions): Promise<void
     await refitSpot({ database, clock }, spotId);
     const fit = await selectSpotFit(database, spotId);
     if (fit) console.log(formatFit(fit));
-  } finally {
-    await database.end();
-  }
+  });
 }
 
 runEntryPoint(async () => {

@@ -19,7 +19,7 @@ export interface AiClient {
   requestCompletion: (request: CompletionRequest) => Promise<string | null>;
 }
 
-export interface AiClientOptions {
+interface AiClientOptions {
   /** Base address of a chat-completions server, ending in `/v1`. */
   baseUrl: string;
   model?: string;

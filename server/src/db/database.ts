@@ -10,6 +10,12 @@ export type Database = Pool;
 /** The pool, or the connection of a transaction. */
 export type Queryable = Pool | PoolConnection;
 
+/** Part of a statement, with the values of its placeholders. */
+export interface SqlFragment {
+  sql: string;
+  values: unknown[];
+}
+
 export const CONNECTION_LIMIT = 24;
 export const QUEUE_LIMIT = 2000;
 const CONNECT_TIMEOUT_MS = 3000;

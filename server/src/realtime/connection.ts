@@ -2,8 +2,8 @@ import type { WebSocket } from 'ws';
 
 import type { Dependencies } from '../dependencies.ts';
 import { authenticateToken } from '../features/auth/sessions.ts';
+import { parseJson } from '../parse-json.ts';
 import type { PayloadListener, Topic } from './event-bus.ts';
-import { parseJson } from './parse-json.ts';
 import { type ClientFrame, clientFrameSchema, type ServerEvent } from './schemas.ts';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;

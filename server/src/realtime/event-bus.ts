@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 
 import type { Config } from '../config.ts';
-import { parseJson } from './parse-json.ts';
+import { parseJson } from '../parse-json.ts';
 import { openRedisChannel } from './redis-channel.ts';
 import type { ServerEvent, SpotChannel } from './schemas.ts';
 

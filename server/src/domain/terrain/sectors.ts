@@ -1,9 +1,9 @@
 import { normalizeDegrees } from '../angles.ts';
 
 export const SECTOR_COUNT = 36;
-export const SECTOR_WIDTH_DEG = 360 / SECTOR_COUNT;
+const SECTOR_WIDTH_DEG = 360 / SECTOR_COUNT;
 
-export function getDirectionSector(dirDeg: number): number {
+function getDirectionSector(dirDeg: number): number {
   return Math.floor(normalizeDegrees(dirDeg) / SECTOR_WIDTH_DEG);
 }
 

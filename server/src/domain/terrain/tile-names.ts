@@ -15,12 +15,12 @@ function formatTileCorner({ lat, lon }: Position, tileSizeDeg: number): [string,
   ];
 }
 
-export function formatCopernicusTileName(position: Position): string {
+function formatCopernicusTileName(position: Position): string {
   const [south, west] = formatTileCorner(position, 1);
   return `Copernicus_DSM_COG_10_${south}_00_${west}_00_DEM.tif`;
 }
 
-export function formatWorldCoverTileName(position: Position): string {
+function formatWorldCoverTileName(position: Position): string {
   const [south, west] = formatTileCorner(position, 3);
   return `ESA_WorldCover_10m_2021_v200_${south}${west}_Map.tif`;
 }

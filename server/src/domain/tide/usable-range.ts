@@ -9,7 +9,7 @@ export interface TideRange {
   maxM: number | null;
 }
 
-export function isHeightUsable(heightM: number, { minM, maxM }: TideRange): boolean {
+function isHeightUsable(heightM: number, { minM, maxM }: TideRange): boolean {
   return heightM >= (minM ?? -Infinity) && heightM <= (maxM ?? Infinity);
 }
 

@@ -1,14 +1,11 @@
 import { z } from 'zod';
 
-import { readFileSync } from 'node:fs';
 import type { TideRange } from '../../domain/tide/usable-range.ts';
+import { readJsonFile } from '../../json-file.ts';
 import { tideRangeSchema, tideStationSchema } from './schemas.ts';
 
-function readDataFile<T>(name: string, schema: z.ZodType<T>): T {
-  return schema.parse(
-    JSON.parse(readFileSync(new URL(`../../../data/${name}`, import.meta.url), 'utf8')),
-  );
-}
+const STATIONS_URL = new URL('../../../data/tide-stations.json', import.meta.url);
+const SPOT_TIDES_URL = new URL('../../../data/spot-tides.json', import.meta.url);
 
 const stationRecordSchema = tideStationSchema.extend({
   meanSeaLevelM: z.number(),
@@ -21,9 +18,9 @@ const spotTideSchema = z.strictObject({
   estimatedRange: tideRangeSchema.optional(),
 });
 
-const stations = readDataFile('tide-stations.json', z.array(stationRecordSchema));
+const stations = readJsonFile(STATIONS_URL, z.array(stationRecordSchema));
 const spotTidesBySlug = new Map(
-  Object.entries(readDataFile('spot-tides.json', z.record(z.string(), spotTideSchema))),
+  Object.entries(readJsonFile(SPOT_TIDES_URL, z.record(z.string(), spotTideSchema))),
 );
 
 /** Stations are pinned, because the nearest gauge can lie behind a barrage or in another basin. */

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { languageSchema, sportSchema, uuidSchema } from '../../http/schemas.ts';
 
 export const windUnitSchema = z.enum(['kt', 'kmh', 'ms', 'bft']).meta({ id: 'WindUnit' });
-export const tempUnitSchema = z.enum(['c', 'f']).meta({ id: 'TempUnit' });
-export const themeSchema = z.enum(['system', 'light', 'dark']).meta({ id: 'Theme' });
+const tempUnitSchema = z.enum(['c', 'f']).meta({ id: 'TempUnit' });
+const themeSchema = z.enum(['system', 'light', 'dark']).meta({ id: 'Theme' });
 
 export const userProfileSchema = z
   .object({
