@@ -22,6 +22,8 @@ describe('parseConfig', () => {
     ['PORT', 'eighty'],
     ['WEATHER_API_URL', 'localhost:8080'],
     ['DATABASE_URL', 'mysql://root@127.0.0.1:3306'],
+    ['DATABASE_URL', 'mysql://root:a#b@127.0.0.1:3306/whitecap'],
+    ['DATABASE_URL', 'mysql://root:100%@127.0.0.1:3306/whitecap'],
   ])('names %s when its value is "%s"', (name, value) => {
     expect(() => parseConfig(configSchema, { ...ENVIRONMENT, [name]: value })).toThrow(name);
   });

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { pickBy } from 'es-toolkit';
+import { attempt, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { receiptConfigSchema } from './clients/receipts/receipt-config.ts';
@@ -12,11 +12,18 @@ const listSchema = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+/** mysql2 percent-decodes the parts of the URL, and its errors do not name the variable. */
+function isDecodableUrl(url: string): boolean {
+  const [error] = attempt(() => decodeURIComponent(new URL(url).href));
+  return error === null;
+}
+
 /** The environment variables of the production server; docs/deployment.md describes them. */
 export const configSchema = z.object({
   DATABASE_URL: z
     .string()
-    .regex(/^mysql:\/\/.+\/[^/]+$/, 'Expected mysql://user:password@host:port/database'),
+    .regex(/^mysql:\/\/.+\/[^/]+$/, 'Expected mysql://user:password@host:port/database')
+    .refine(isDecodableUrl, 'Expected a valid URL; percent-encode # % / ? in the password'),
   SESSION_SECRET: z.string().min(32),
   WEATHER_API_URL: httpUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

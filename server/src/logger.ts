@@ -10,18 +10,24 @@ interface SerializedError {
 
 const EMAIL_PATTERN = /[^\s'"<>]+@[^\s'"<>]+/g;
 
+/** An AggregateError has no message of its own, so its first error serves as the cause. */
+function getCause(error: Error): unknown {
+  return error instanceof AggregateError ? error.errors[0] : error.cause;
+}
+
 /**
  * Keeps only listed properties: database and SMTP errors also carry the statement with its values
  * or the recipients, and their messages can quote an e-mail address.
  */
 function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error, message: 'Thrown value is no Error' };
+  const cause = getCause(error);
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
     message: error.message.replaceAll(EMAIL_PATTERN, '[redacted]'),
     stackFrames: error.stack?.match(/(?<=^ +at ).+/gm) ?? undefined,
-    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+    cause: cause === undefined ? undefined : serializeError(cause),
   };
 }
 
