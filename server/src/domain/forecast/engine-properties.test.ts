@@ -120,7 +120,7 @@ it('states a reason exactly for a day without windows', () => {
 
 it.each(LANGUAGES)('builds a summary in "%s" that passes the validation of AI text', (language) => {
   assertForAnyDay((day, { sport }) => {
-    const facts = extractSummaryFacts(day, 'Europe/Berlin');
+    const facts = extractSummaryFacts(day, 'Europe/Berlin', getBerlinTimeMs(0));
     const { text } = buildRuleSummary(facts, language);
     expect(findSummaryViolation(text, { spotName: 'Torbole', sport, language, facts })).toBeNull();
   });

@@ -1,3 +1,5 @@
+import { dropWhile } from 'es-toolkit';
+
 import { normalizeDegrees } from '../angles.ts';
 import type { Grade, Language, Sport } from '../enums.ts';
 import type { GradedDay } from '../forecast/engine.ts';
@@ -22,10 +24,14 @@ export type DayPeriod = (typeof DAY_PERIODS)[number]['name'] | 'all_day' | 'inte
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
+export type NoWindowReason = ExclusionReason | 'windows_ended';
+
 export interface WindowFacts {
   period: DayPeriod;
   grade: Grade;
   isSafe: boolean;
+  /** False when the tide is outside the usable range for the whole window. */
+  isTideUsable: boolean;
   isSteady: boolean;
   compassPoint: CompassPoint | null;
   shoreAngle: ShoreAngle | null;
@@ -36,9 +42,9 @@ export interface WindowFacts {
  * and a small change of the forecast needs no new text.
  */
 export interface SummaryFacts {
-  /** Best first. */
+  /** The windows that have not ended, best first. */
   windows: WindowFacts[];
-  noWindowReason: ExclusionReason | null;
+  noWindowReason: NoWindowReason | null;
   warnings: { type: WarningType; period: DayPeriod }[];
 }
 
@@ -67,17 +73,24 @@ function getCompassPoint(dirDeg: number | null): CompassPoint | null {
   );
 }
 
-export function extractSummaryFacts(day: GradedDay, timeZone: string): SummaryFacts {
+export function isWindowRideable({ isSafe, isTideUsable }: WindowFacts): boolean {
+  return isSafe && isTideUsable;
+}
+
+export function extractSummaryFacts(day: GradedDay, timeZone: string, nowMs: number): SummaryFacts {
+  const remainingWindows = dropWhile(day.windows, ({ endMs }) => endMs <= nowMs);
   return {
-    windows: rankWindows(day.windows).map((window) => ({
+    windows: rankWindows(remainingWindows).map((window) => ({
       period: classifyPeriod([window], timeZone),
       grade: window.grade,
       isSafe: window.isSafe,
+      isTideUsable: window.tideFit !== 0,
       isSteady: window.isSteady,
       compassPoint: getCompassPoint(window.dirDeg),
       shoreAngle: window.shoreAngle,
     })),
-    noWindowReason: day.overview.noWindowReason,
+    noWindowReason:
+      remainingWindows.length > 0 ? null : (day.overview.noWindowReason ?? 'windows_ended'),
     warnings: day.overview.warningTypes.map((type) => {
       const warnings = day.warnings.filter((warning) => warning.type === type);
       return { type, period: classifyPeriod(warnings, timeZone) };

@@ -39,6 +39,7 @@ export const GERMAN_PHRASES: SummaryPhrases = {
     too_gusty: 'Es gibt Wind, aber er ist zu böig für eine Session.',
     too_short: 'Der Wind frischt nur kurz auf, für eine Session reicht es nicht.',
     after_dark: 'Genug Wind gibt es nur bei Dunkelheit.',
+    windows_ended: 'Für den Rest des Tages ist keine Session mehr in Sicht.',
     no_data: 'Für diesen Tag gibt es noch keine Vorhersage.',
   },
   describeSession({ grade, period, wind, isSteady, otherPeriod }) {
@@ -47,6 +48,7 @@ export const GERMAN_PHRASES: SummaryPhrases = {
   },
   describeUnsafeWind: (period) =>
     `Es gibt ${period} Wind, aber auf dem Wasser ist es nicht sicher.`,
+  describeUnusableTide: (period) => `Es gibt ${period} Wind, aber der Wasserstand passt nicht.`,
   describeWarnings: (warnings) =>
     `Rechne ${listFormat.format(warnings.map(({ hazard, period }) => `${period} mit ${hazard}`))}.`,
 };

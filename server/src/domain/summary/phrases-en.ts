@@ -39,6 +39,7 @@ export const ENGLISH_PHRASES: SummaryPhrases = {
     too_gusty: 'There is wind, but it is too gusty for a session.',
     too_short: 'The wind picks up only briefly, not long enough for a session.',
     after_dark: 'There is enough wind only after dark.',
+    windows_ended: 'There is no session for the rest of the day.',
     no_data: 'There is no forecast for this day yet.',
   },
   describeSession({ grade, period, wind, isSteady, otherPeriod }) {
@@ -46,6 +47,8 @@ export const ENGLISH_PHRASES: SummaryPhrases = {
     return `A ${isSteady ? 'steady' : 'gusty'} ${wind} brings ${grade} session ${period}${otherWindow}.`;
   },
   describeUnsafeWind: (period) => `There is wind ${period}, but it is not safe to ride.`,
+  describeUnusableTide: (period) =>
+    `There is wind ${period}, but the tide is not right for this spot.`,
   describeWarnings: (warnings) =>
     `Watch out for ${listFormat.format(warnings.map(({ hazard, period }) => `${hazard} ${period}`))}.`,
 };

@@ -1,6 +1,6 @@
 import type { Grade } from '../enums.ts';
-import type { ExclusionReason, WarningType } from '../forecast/enums.ts';
-import type { CompassPoint, DayPeriod } from './facts.ts';
+import type { WarningType } from '../forecast/enums.ts';
+import type { CompassPoint, DayPeriod, NoWindowReason } from './facts.ts';
 
 /** The vocabulary and sentence patterns of the rule-built summary in one language. */
 export interface SummaryPhrases {
@@ -8,7 +8,7 @@ export interface SummaryPhrases {
   grades: Record<Grade, string>;
   winds: Record<CompassPoint | 'unknown', string>;
   hazards: Record<WarningType, string>;
-  noWindowSentences: Record<ExclusionReason, string>;
+  noWindowSentences: Record<NoWindowReason, string>;
   describeSession: (parts: {
     grade: string;
     period: string;
@@ -17,5 +17,6 @@ export interface SummaryPhrases {
     otherPeriod: string | undefined;
   }) => string;
   describeUnsafeWind: (period: string) => string;
+  describeUnusableTide: (period: string) => string;
   describeWarnings: (warnings: { hazard: string; period: string }[]) => string;
 }

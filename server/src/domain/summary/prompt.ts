@@ -20,7 +20,8 @@ export function buildSummaryPrompts({ spotName, sport, language, facts }: Summar
     'State only what the input says. Do not name the day.',
     'Use no numbers, clock times, speeds, temperatures or units.',
     "Mention every warning with the draft's word for it, and no other hazard.",
-    'Never recommend a window whose isSafe is false.',
+    'Never recommend a window whose isSafe or isTideUsable is false.',
+    'If the draft says that it is not safe, say so too. Rate no window above its grade.',
     'Answer with a JSON object whose only field, "text", is the summary.',
   ];
   const draft = buildRuleSummary(facts, language).text;

@@ -1,11 +1,15 @@
 import { expect, it } from 'vitest';
 
-import { computeFirstDay } from '../../../test/forecast-builders.ts';
+import { computeFirstDay, getBerlinTimeMs } from '../../../test/forecast-builders.ts';
 import { extractSummaryFacts } from './facts.ts';
 import { buildRuleSummary } from './rule-summary.ts';
 
-function computeFacts(items, options) {
-  return extractSummaryFacts(computeFirstDay(items, options), 'Europe/Berlin');
+function computeFacts(items, { currentHour = 0, ...options } = {}) {
+  return extractSummaryFacts(
+    computeFirstDay(items, options),
+    'Europe/Berlin',
+    getBerlinTimeMs(currentHour),
+  );
 }
 
 it.each([
@@ -40,6 +44,33 @@ it('advises against an unsafe window', () => {
 
   expect(buildRuleSummary(facts, 'en').text).toBe(
     'There is wind in the afternoon, but it is not safe to ride. Watch out for offshore wind in the afternoon.',
+  );
+});
+
+it('describes the unsafe window that remains after a safe one has ended', () => {
+  const storm = { windKt: 20, weatherCode: 95 };
+  const facts = computeFacts([22, 22, 13, storm, storm], { startHour: 10, currentHour: 12 });
+
+  expect(buildRuleSummary(facts, 'en').text).toBe(
+    'There is wind in the afternoon, but it is not safe to ride. Watch out for thunderstorms in the afternoon.',
+  );
+});
+
+it.each([
+  ['en', 'There is no session for the rest of the day.'],
+  ['de', 'Für den Rest des Tages ist keine Session mehr in Sicht.'],
+])('promises no session in "%s" after the last window has ended', (language, expected) => {
+  const facts = computeFacts([22, 22], { startHour: 10, currentHour: 12 });
+
+  expect(buildRuleSummary(facts, language).text).toBe(expected);
+});
+
+it('promises no session while the tide is outside the usable range', () => {
+  const station = { meanSeaLevelM: 2, constituents: [{ name: 'M2', amplitude: 1, phase: 0 }] };
+  const facts = computeFacts([22, 22], { tide: { station, usableRange: { minM: 4, maxM: null } } });
+
+  expect(buildRuleSummary(facts, 'en').text).toBe(
+    'There is wind in the afternoon, but the tide is not right for this spot.',
   );
 });
 

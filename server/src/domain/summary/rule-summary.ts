@@ -1,10 +1,10 @@
 import type { Language } from '../enums.ts';
-import type { SummaryFacts } from './facts.ts';
+import { isWindowRideable, type SummaryFacts } from './facts.ts';
 import { GERMAN_PHRASES } from './phrases-de.ts';
 import { ENGLISH_PHRASES } from './phrases-en.ts';
 import type { SummaryPhrases } from './phrases.ts';
 
-export interface RuleSummary {
+interface RuleSummary {
   /** One sentence about the wind, followed by `warning` if there is one. */
   text: string;
   warning: string | null;
@@ -16,8 +16,9 @@ function describeWind({ windows, noWindowReason }: SummaryFacts, phrases: Summar
   const [best, ...others] = windows;
   if (!best) return phrases.noWindowSentences[noWindowReason ?? 'no_data'];
   if (!best.isSafe) return phrases.describeUnsafeWind(phrases.periods[best.period]);
+  if (!best.isTideUsable) return phrases.describeUnusableTide(phrases.periods[best.period]);
 
-  const other = others.find(({ isSafe, period }) => isSafe && period !== best.period);
+  const other = others.find((window) => isWindowRideable(window) && window.period !== best.period);
   return phrases.describeSession({
     grade: phrases.grades[best.grade],
     period: phrases.periods[best.period],

@@ -2,9 +2,9 @@ import { expect, it } from 'vitest';
 
 import { findSummaryViolation } from './validation.ts';
 
-function findViolation(text, language = 'en', warningTypes = []) {
+function findViolation(text, language = 'en', warningTypes = [], windows = []) {
   const warnings = warningTypes.map((type) => ({ type, period: 'afternoon' }));
-  const facts = { windows: [], noWindowReason: 'too_light', warnings };
+  const facts = { windows, warnings };
   return findSummaryViolation(text, {
     spotName: 'St. Peter-Ording',
     sport: 'kitesurf',
@@ -15,7 +15,7 @@ function findViolation(text, language = 'en', warningTypes = []) {
 
 it.each([
   'A westerly fills in after lunch.',
-  'A westerly fills in after lunch. Enjoy it!',
+  'A westerly fills in after lunch. It stays light!',
   'St. Peter-Ording turns on after lunch. It fades by evening.',
 ])('accepts "%s"', (text) => {
   expect(findViolation(text)).toBeNull();
@@ -38,6 +38,7 @@ it('rejects a text above the length limit', () => {
 
 it.each([
   ['en', 'thunderstorm', 'Be ashore before the thunderstorms arrive.'],
+  ['en', 'thunderstorm', 'No thunder at first, then thunderstorms after lunch.'],
   ['en', 'offshore', 'There is no session today, and the wind turns offshore.'],
   ['de', 'strong_gusts', 'Am Nachmittag drohen Sturmböen.'],
   ['de', 'rapid_rise', 'Der Wind nimmt mittags plötzlich zu.'],
@@ -48,9 +49,39 @@ it.each([
 it.each([
   ['en', 'A great afternoon with strong gusts.'],
   ['en', 'Strong gusts, but no risk of thunderstorms.'],
+  ['en', 'Strong gusts, but thunderstorms are not expected.'],
   ['de', 'Starke Böen, aber keine Gewitter.'],
+  ['de', 'Starke Böen, Gewitter bleiben aus.'],
 ])('rejects in "%s" the omitted or negated thunderstorm of "%s"', (language, text) => {
   expect(findViolation(text, language, ['strong_gusts', 'thunderstorm'])).toBe(
     'omits the thunderstorm warning',
   );
+});
+
+it.each([
+  ['en', 'Head out after lunch in an offshore breeze.', 'omits that the window is unsafe'],
+  ['en', 'The offshore breeze is no danger.', 'omits that the window is unsafe'],
+  ['de', 'Ab aufs Wasser, der Wind weht ablandig.', 'omits that the window is unsafe'],
+  ['en', 'The wind is offshore, so stay off the water.', null],
+  ['de', 'Der Wind weht ablandig, bleib lieber an Land.', null],
+])('judges in "%s" the text "%s" for an unsafe window as: %s', (language, text, expected) => {
+  const window = { grade: 'fair', isSafe: false, isTideUsable: true };
+
+  expect(findViolation(text, language, ['offshore'], [window])).toBe(expected);
+});
+
+it.each([
+  ['en', 'An epic afternoon.', { grade: 'good', isSafe: true, isTideUsable: true }, 'epic'],
+  ['de', 'Sehr gute Bedingungen.', { grade: 'good', isSafe: true, isTideUsable: true }, 'great'],
+  ['en', 'A good afternoon.', { grade: 'good', isSafe: true, isTideUsable: false }, 'good'],
+])('rejects in "%s" the promise "%s" for the window %j', (language, text, window, grade) => {
+  expect(findViolation(text, language, [], [window])).toContain(`promises grade=${grade}`);
+});
+
+it('rejects a promised session on a day without a window', () => {
+  expect(findViolation('A great session after lunch.')).toContain('promises grade=great');
+});
+
+it('accepts a negated grade on a day without a window', () => {
+  expect(findViolation('It is not a good day for kiting.')).toBeNull();
 });

@@ -51,7 +51,11 @@ export async function publishForecast(
   await upsertComputedForecasts(transaction, spotId, forecasts);
 
   const dayFacts = gradedSports.flatMap(({ sport, days }) =>
-    days.map((day) => ({ sport, date: day.date, facts: extractSummaryFacts(day, spot.timeZone) })),
+    days.map((day) => ({
+      sport,
+      date: day.date,
+      facts: extractSummaryFacts(day, spot.timeZone, now.getTime()),
+    })),
   );
   await replaceSummaryFacts(transaction, spotId, dayFacts, now);
 }

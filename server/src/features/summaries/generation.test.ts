@@ -143,6 +143,15 @@ it('generates the summaries once an unreachable service is back', async () => {
   expect((await fetchTodaySummary(spot)).source).toBe('ai');
 });
 
+it('logs why the service failed', async () => {
+  await createWindySpot();
+  getAnswer = () => Promise.reject(new Error('401 Unauthorized'));
+
+  await generateSummaries();
+
+  expect(server.logLines.join()).toContain('401 Unauthorized');
+});
+
 it('finishes a followed spot before it starts another', async () => {
   await createWindySpot({ name: 'Other' });
   const followed = await createWindySpot({ name: 'Followed' });

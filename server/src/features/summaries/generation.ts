@@ -1,4 +1,3 @@
-import { attempt } from 'es-toolkit';
 import pMap from 'p-map';
 import { z } from 'zod';
 
@@ -7,6 +6,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { buildSummaryPrompts } from '../../domain/summary/prompt.ts';
 import { findSummaryViolation } from '../../domain/summary/validation.ts';
+import { parseJson } from '../../parse-json.ts';
 import { renewForecastVersion } from '../forecasts/state-queries.ts';
 import {
   incrementRejectionCount,
@@ -22,11 +22,6 @@ const REQUEST_CONCURRENCY = 3;
 const answerSchema = z.object({ text: z.string().trim() });
 const jsonSchema = z.toJSONSchema(answerSchema);
 
-function parseAnswerText(answer: string | null): string | undefined {
-  const [, value] = attempt((): unknown => JSON.parse(answer ?? ''));
-  return answerSchema.safeParse(value).data?.text;
-}
-
 async function generateSummary(
   { database, clock, logger }: Dependencies,
   ai: AiClient,
@@ -38,7 +33,7 @@ async function generateSummary(
     jsonSchema,
     signal,
   });
-  const text = parseAnswerText(answer);
+  const text = answerSchema.safeParse(parseJson(answer ?? '')).data?.text;
   const violation = text ? findSummaryViolation(text, summary) : 'answer has no text field';
   if (!text || violation) {
     const { spotId, date, sport, language } = summary;

@@ -1,4 +1,5 @@
 import type { Job } from '../../jobs/job.ts';
+import { replaceExpiredSummaries } from './expiry.ts';
 import { generatePendingSummaries } from './generation.ts';
 
 export const generateSummariesJob: Job = {
@@ -7,4 +8,11 @@ export const generateSummariesJob: Job = {
   run: generatePendingSummaries,
 };
 
-export const summaryJobs: Job[] = [generateSummariesJob];
+/** Windows end on the hour. */
+export const expireSummariesJob: Job = {
+  name: 'expire-summaries',
+  schedule: '0 * * * *',
+  run: replaceExpiredSummaries,
+};
+
+export const summaryJobs: Job[] = [expireSummariesJob, generateSummariesJob];
