@@ -2,6 +2,8 @@
 CREATE TABLE IF NOT EXISTS spot_fits (
   spot_id CHAR(36) CHARACTER SET ascii NOT NULL PRIMARY KEY,
   correction JSON NULL,
+  -- The terrain that the correction was fitted with.
+  terrain JSON NULL,
   -- Cross-validated loss in knots by variant id.
   variant_scores JSON NOT NULL,
   accuracy JSON NULL,

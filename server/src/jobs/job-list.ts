@@ -4,6 +4,7 @@ import { checkInJobs } from '../features/check-ins/jobs.ts';
 import { forecastJobs } from '../features/forecasts/jobs.ts';
 import { learningJobs } from '../features/learning/jobs.ts';
 import { summaryJobs } from '../features/summaries/jobs.ts';
+import { terrainJobs } from '../features/terrain/jobs.ts';
 import type { Job } from './job.ts';
 
 export const jobs: Job[] = [
@@ -11,6 +12,7 @@ export const jobs: Job[] = [
   ...summaryJobs,
   ...alertJobs,
   ...learningJobs,
+  ...terrainJobs,
   ...checkInJobs,
   ...authJobs,
 ];

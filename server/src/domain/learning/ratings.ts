@@ -1,5 +1,6 @@
 import { countBy, mapValues, sumBy } from 'es-toolkit';
 
+import { filterHoursByRange } from '../forecast/hour-series.ts';
 import type { ModelHour, ModelMix } from '../forecast/model-hour.ts';
 import { getLocalDate, type TimeRange } from '../local-time.ts';
 import { normalizeMix } from './model-mix.ts';
@@ -40,7 +41,7 @@ export function pairRatings(
   const countByUser = countBy(ratings, ({ userId }) => userId ?? '');
   return ratings.map((rating) => ({
     ...rating,
-    modelHours: windHours.filter(({ timeMs }) => timeMs >= rating.startMs && timeMs < rating.endMs),
+    modelHours: filterHoursByRange(windHours, rating),
     localDate: getLocalDate(rating.startMs, timeZone),
     weight: Math.min(1, USER_WEIGHT_LIMIT / (countByUser[rating.userId ?? ''] ?? 1)),
   }));

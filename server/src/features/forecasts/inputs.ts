@@ -26,7 +26,8 @@ export async function loadForecastInputs(
 ): Promise<ForecastInputs> {
   const spot = await requireSpot(queryable, spotId);
   const fit = await selectSpotFit(queryable, spotId);
-  const terrain = await selectSpotTerrain(queryable, spotId);
+  // A correction contains the shelter that its own factors lack, so newer ones would count it twice.
+  const terrain = fit?.correction ? fit.terrain : await selectSpotTerrain(queryable, spotId);
   const station = getTideStation(spot.slug);
   return {
     spot,

@@ -1,7 +1,9 @@
 import { executeStatement, type Queryable, selectRow } from '../../db/database.ts';
 import type { SpotFit } from '../../domain/learning/spot-fit.ts';
+import type { SpotTerrain } from '../../domain/terrain/terrain-factors.ts';
 
 export interface SpotFitRecord extends SpotFit {
+  terrain: SpotTerrain | null;
   evidenceHash: string;
 }
 
@@ -12,7 +14,7 @@ export function selectSpotFit(
 ): Promise<SpotFitRecord | undefined> {
   return selectRow(
     queryable,
-    `SELECT model_mix AS modelMix, variant_id AS variantId, correction,
+    `SELECT model_mix AS modelMix, variant_id AS variantId, correction, terrain,
        variant_scores AS variantScores, accuracy, station_hour_count AS stationHourCount,
        evidence_hash AS evidenceHash
      FROM spot_fits JOIN spots ON spots.id = spot_id WHERE spot_id = ?`,
@@ -33,6 +35,7 @@ export async function upsertSpotFit(
   const row = [
     spotId,
     fit.correction && JSON.stringify(fit.correction),
+    fit.terrain && JSON.stringify(fit.terrain),
     JSON.stringify(fit.variantScores),
     fit.accuracy && JSON.stringify(fit.accuracy),
     fit.stationHourCount,
@@ -41,8 +44,8 @@ export async function upsertSpotFit(
   ];
   await executeStatement(
     transaction,
-    `REPLACE INTO spot_fits
-       (spot_id, correction, variant_scores, accuracy, station_hour_count, evidence_hash, fitted_at)
+    `REPLACE INTO spot_fits (spot_id, correction, terrain, variant_scores, accuracy,
+       station_hour_count, evidence_hash, fitted_at)
      VALUES (?)`,
     [row],
   );

@@ -23,9 +23,10 @@ export async function computeSpotFit(
   spotId: string,
 ): Promise<SpotFitRecord | null> {
   const { lat, lon, thermal, timeZone, variantId } = await requireSpot(queryable, spotId);
+  const terrain = (await selectSpotTerrain(queryable, spotId)) ?? null;
   const evidence = {
     site: { lat, lon, thermal, timeZone },
-    terrainFactors: (await selectSpotTerrain(queryable, spotId))?.factors ?? null,
+    terrainFactors: terrain?.factors ?? null,
     thermalPrior: loadThermalPrior(),
     observations: await selectObservations(queryable, spotId),
     ratings: await selectRatings(queryable, spotId),
@@ -37,7 +38,8 @@ export async function computeSpotFit(
     ...evidence.observations.map(({ timeMs }) => floorToHourMs(timeMs)),
     ...evidence.ratings.flatMap(({ startMs, endMs }) => range(startMs, endMs, HOUR_MS)),
   ]);
-  return { ...fitSpot({ ...evidence, modelHours, currentVariantId: variantId }), evidenceHash };
+  const fit = fitSpot({ ...evidence, modelHours, currentVariantId: variantId });
+  return { ...fit, terrain, evidenceHash };
 }
 
 /** If the process ends between the two steps, the next hourly refresh applies the fit. */

@@ -28,7 +28,7 @@ export async function updateStoredTerrain(
     const analysis = await analyzeTerrain(rasters, spot);
     const outcome = await storeTerrainAnalysis(dependencies.database, spot.id, analysis);
     if (outcome === 'stored') {
-      // A correction that was fitted with the previous factors already contains the shelter.
+      // A spot with a learned correction keeps its previous factors until it is re-fitted.
       await refitSpot(dependencies, spot.id);
       await recomputeForecast(dependencies, spot.id);
     }
@@ -41,9 +41,7 @@ export async function updateBundledTerrain(
   rasters: RasterClient,
   spots: readonly TerrainSpot[],
 ): Promise<SpotReport[]> {
-  const entriesBySpotId = new Map(
-    (await readBundledTerrain()).map((entry) => [entry.spotId, entry]),
-  );
+  const entriesBySpotId = new Map(readBundledTerrain().map((entry) => [entry.spotId, entry]));
   const reports: SpotReport[] = [];
   for (const spot of spots) {
     const analysis = await analyzeTerrain(rasters, spot);

@@ -5,7 +5,7 @@ import { readCatalogue } from '../spots/catalogue-files.ts';
 import { mergeBundledTerrain, readBundledTerrain } from './bundled-terrain.ts';
 
 describe('data/terrain-factors.json', async () => {
-  const entries = await readBundledTerrain();
+  const entries = readBundledTerrain();
   const findEntry = (slug) => entries.find((entry) => entry.slug === slug);
 
   it('matches the launches in the catalogue (else run compute-terrain --update-data-file)', async () => {

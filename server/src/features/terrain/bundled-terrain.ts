@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 
 import { isEqual, pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { hasPoorerData } from '../../domain/terrain/data-quality.ts';
 import { SECTOR_COUNT } from '../../domain/terrain/sectors.ts';
+import { readJsonFile } from '../../json-file.ts';
 import type { TerrainAnalysis } from './analysis.ts';
 import { deleteOtherBundledTerrain } from './queries.ts';
 import { storeTerrainRecord, type TerrainOutcome, type TerrainSpot } from './service.ts';
@@ -21,10 +22,10 @@ const bundledTerrainSchema = z.strictObject({
   elevationResolutionM: z.int(),
   factors: z.array(z.number().positive().max(1)).length(SECTOR_COUNT),
 });
-export type BundledTerrain = z.infer<typeof bundledTerrainSchema>;
+type BundledTerrain = z.infer<typeof bundledTerrainSchema>;
 
-export async function readBundledTerrain(): Promise<BundledTerrain[]> {
-  return z.array(bundledTerrainSchema).parse(JSON.parse(await readFile(DATA_FILE_URL, 'utf8')));
+export function readBundledTerrain(): BundledTerrain[] {
+  return readJsonFile(DATA_FILE_URL, z.array(bundledTerrainSchema));
 }
 
 /** Writes one spot per line, so that a diff shows which spots changed. */
@@ -60,10 +61,9 @@ export function mergeBundledTerrain(
  */
 export async function loadBundledTerrain(
   database: Database,
-  entries?: BundledTerrain[],
+  entries = readBundledTerrain(),
 ): Promise<void> {
-  const bundledEntries = entries ?? (await readBundledTerrain());
-  for (const { spotId, factors, hasLandCover, elevationResolutionM } of bundledEntries) {
+  for (const { spotId, factors, hasLandCover, elevationResolutionM } of entries) {
     await storeTerrainRecord(database, spotId, {
       origin: 'bundled',
       factors,
@@ -73,6 +73,6 @@ export async function loadBundledTerrain(
   }
   await deleteOtherBundledTerrain(
     database,
-    bundledEntries.map(({ spotId }) => spotId),
+    entries.map(({ spotId }) => spotId),
   );
 }

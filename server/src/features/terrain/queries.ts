@@ -1,5 +1,7 @@
 import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
 import type { SpotTerrain } from '../../domain/terrain/terrain-factors.ts';
+import { SPOT_COLUMNS } from '../spots/queries.ts';
+import type { Spot } from '../spots/schemas.ts';
 
 export interface TerrainRecord extends SpotTerrain {
   origin: 'bundled' | 'computed';
@@ -29,6 +31,15 @@ export async function selectSpotTerrain(
 ): Promise<SpotTerrain | undefined> {
   const record = await selectTerrainRecord(queryable, spotId);
   return record && { factors: record.factors, hasLandCover: record.hasLandCover };
+}
+
+export function selectAddedSpotsWithoutTerrain(queryable: Queryable): Promise<Spot[]> {
+  return selectRows(
+    queryable,
+    `SELECT ${SPOT_COLUMNS} FROM spots
+     WHERE added_at IS NOT NULL AND id NOT IN (SELECT spot_id FROM spot_terrain)
+     ORDER BY added_at DESC`,
+  );
 }
 
 /** Serialises the writers of one spot's terrain, which may have no row of its own to lock yet. */

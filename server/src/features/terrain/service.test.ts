@@ -11,6 +11,7 @@ import {
 import { createSpot } from '../../../test/spot-factory.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { loadBundledTerrain } from './bundled-terrain.ts';
+import { computeMissingTerrainJob } from './jobs.ts';
 import { selectSpotTerrain } from './queries.ts';
 import { computeSpotTerrain, storeTerrainRecord } from './service.ts';
 
@@ -136,4 +137,24 @@ describe('loadBundledTerrain', () => {
       expect(await selectFirstFactor(spot)).toBe(expectedFactor);
     },
   );
+});
+
+describe('computeMissingTerrainJob', () => {
+  it('computes the factors of an added spot that has none', async () => {
+    writeRaster(`${await configureRasterDirectory()}/elevation/tile.tif`, () => 0);
+    const spot = await createSpot(server, { ...LAUNCH, addedAt: server.clock.getTime() });
+
+    await server.runJob(computeMissingTerrainJob);
+
+    expect(await selectFirstFactor(spot)).toBe(1);
+  });
+
+  it('skips a spot that nobody has added', async () => {
+    writeRaster(`${await configureRasterDirectory()}/elevation/tile.tif`, () => 0);
+    const spot = await createSpot(server, { ...LAUNCH, status: 'catalogue' });
+
+    await server.runJob(computeMissingTerrainJob);
+
+    expect(await selectFirstFactor(spot)).toBeUndefined();
+  });
 });

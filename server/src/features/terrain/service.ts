@@ -19,7 +19,7 @@ export interface TerrainSpot extends Launch {
   slug: string;
 }
 
-export type StoreOutcome = 'stored' | 'unchanged' | 'kept_existing';
+type StoreOutcome = 'stored' | 'unchanged' | 'kept_existing';
 export type TerrainOutcome = StoreOutcome | Exclude<TerrainAnalysis['status'], 'computed'>;
 
 /** Bundled factors replace only bundled ones. Computed factors replace any from no better data. */
