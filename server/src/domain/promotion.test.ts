@@ -26,6 +26,10 @@ describe('rankPromotedWindows', () => {
     expect(rankScores({ day: 15, score: 39, isSafe: false })).toEqual([]);
   });
 
+  it('omits a window that is wholly outside the usable tide range', () => {
+    expect(rankScores({ day: 15, score: 90, tideFit: 0 })).toEqual([]);
+  });
+
   it('omits a window that has ended', () => {
     expect(rankScores({ day: 14, score: 90 })).toEqual([]);
   });

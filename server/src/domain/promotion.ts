@@ -1,5 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
+import { computeRankScore } from './recommendation.ts';
 import { DAY_MS } from './time.ts';
 
 /** A great window today outranks an epic one in two days; a fair one does not. */
@@ -13,9 +14,9 @@ interface CandidateWindow {
   tideFit: number | null;
 }
 
-function computePriority({ start, score, tideFit }: CandidateWindow, nowMs: number): number {
-  const leadDays = Math.max(0, Date.parse(start) - nowMs) / DAY_MS;
-  return score * (tideFit ?? 1) * DISCOUNT_PER_DAY ** leadDays;
+function computePriority(window: CandidateWindow, nowMs: number): number {
+  const leadDays = Math.max(0, Date.parse(window.start) - nowMs) / DAY_MS;
+  return computeRankScore(window) * DISCOUNT_PER_DAY ** leadDays;
 }
 
 /**
@@ -26,10 +27,14 @@ export function rankPromotedWindows<Window extends CandidateWindow>(
   windows: Window[],
   nowMs: number,
 ): Window[] {
-  const safeWindows = windows.filter(({ isSafe }) => isSafe);
+  const rideableWindows = windows.filter(({ isSafe, tideFit }) => isSafe && tideFit !== 0);
   const promotedWindows: Window[] = [];
   let latestEndMs = nowMs;
-  for (const window of orderBy(safeWindows, [(each) => computePriority(each, nowMs)], ['desc'])) {
+  for (const window of orderBy(
+    rideableWindows,
+    [(each) => computePriority(each, nowMs)],
+    ['desc'],
+  )) {
     const endMs = Date.parse(window.end);
     if (endMs <= latestEndMs) continue;
     promotedWindows.push(window);
