@@ -24,6 +24,28 @@ describe('responses', () => {
   });
 });
 
+describe('requests', () => {
+  it('reads a JSON body that has another Content-Type', async () => {
+    const user = await createUser(server);
+
+    const response = await server.api
+      .patch('/me')
+      .set(user.headers)
+      .type('text')
+      .send('{"theme":"dark"}');
+
+    expect(response.body.theme).toBe('dark');
+  });
+
+  it('treats an empty query parameter as a missing one', async () => {
+    const spot = await createSpot(server);
+
+    const response = await server.api.get(`/spots/${spot.id}/forecast?sport=windsurf&language=`);
+
+    expect(response.status).toBe(200);
+  });
+});
+
 describe('errors', () => {
   it('answers an unknown path with problem details', async () => {
     const response = await server.api.get('/unknown');

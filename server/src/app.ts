@@ -36,7 +36,8 @@ export function createApp(dependencies: Dependencies): Express {
       },
     }),
   );
-  app.use(compression(), express.json({ limit: BODY_LIMIT_BYTES }));
+  // Every body is JSON. One with another Content-Type would otherwise be ignored without an error.
+  app.use(compression(), express.json({ limit: BODY_LIMIT_BYTES, type: () => true }));
 
   app.use(createRouter(dependencies, routes));
   app.use((request) => {

@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit';
 import { type RequestHandler, Router } from 'express';
 import type { z } from 'zod';
 
@@ -48,6 +49,11 @@ export function getSuccessStatus(route: Route): number {
   return route.status ?? (route.response ? 200 : 204);
 }
 
+/** An empty parameter, as in `?country=&limit=`, counts as a missing one. */
+function omitEmptyParameters(query: Record<string, unknown>): Record<string, unknown> {
+  return omitBy(query, (value) => value === '');
+}
+
 function createRequestHandler(dependencies: Dependencies, route: Route): RequestHandler {
   return async (request, response) => {
     response.locals.operationId = route.operationId;
@@ -55,7 +61,7 @@ function createRequestHandler(dependencies: Dependencies, route: Route): Request
       caller: await authorizeRequest(dependencies, request, route.access),
       clientAddress: request.ip ?? '',
       params: route.params && parseInput(route.params, request.params, 'path'),
-      query: route.query && parseInput(route.query, request.query, 'query'),
+      query: route.query && parseInput(route.query, omitEmptyParameters(request.query), 'query'),
       body: route.body && parseInput(route.body, request.body ?? {}, 'body'),
     });
     response.status(getSuccessStatus(route));

@@ -57,19 +57,18 @@ async function findOrLinkUser(
   return userId;
 }
 
-/** Resolves the user and merges the device's follows in one transaction, then opens a session. */
-async function completeSignIn(
+/** The user stays locked until the session is stored, so a concurrent deletion must wait. */
+function completeSignIn(
   dependencies: Dependencies,
   deviceId: string | null,
   resolveUserId: (transaction: Queryable) => Promise<string>,
 ): Promise<SignInResult> {
-  const user = await runInTransaction(dependencies.database, async (transaction) => {
+  return runInTransaction(dependencies.database, async (transaction) => {
     const userId = await resolveUserId(transaction);
-    const profile = await lockUser(transaction, userId);
+    const user = await lockUser(transaction, userId);
     if (deviceId) await mergeGuestFollows(transaction, { deviceId, userId });
-    return profile;
+    return { token: await createSession({ ...dependencies, database: transaction }, userId), user };
   });
-  return { token: await createSession(dependencies, user.id), user };
 }
 
 /** The code alone authenticates: a `credentialToLink` that is no longer valid stays unlinked. */

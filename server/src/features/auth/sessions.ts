@@ -16,7 +16,7 @@ export interface Session {
   user: UserProfile;
 }
 
-type SessionDependencies = Pick<Dependencies, 'config' | 'clock' | 'database'>;
+type SessionDependencies = Pick<Dependencies, 'config' | 'clock'> & { database: Queryable };
 
 /** Stores a session and returns its token. */
 export async function createSession(

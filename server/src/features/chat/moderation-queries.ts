@@ -1,6 +1,7 @@
 import { executeStatement, type Queryable, selectRows } from '../../db/database.ts';
+import type { Author } from '../users/author.ts';
 import { convertToMessage, MESSAGE_COLUMNS, type MessageRow } from './queries.ts';
-import type { Author, FlaggedMessage } from './schemas.ts';
+import type { FlaggedMessage } from './schemas.ts';
 
 export async function markMessageHidden(
   transaction: Queryable,

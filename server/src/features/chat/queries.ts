@@ -1,4 +1,5 @@
 import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
+import { convertToAuthor } from '../users/author.ts';
 import type { ChatMessage } from './schemas.ts';
 
 export const MESSAGE_COLUMNS = `
@@ -15,7 +16,7 @@ export interface MessageRow extends Omit<ChatMessage, 'author'> {
 
 export function convertToMessage(row: MessageRow): ChatMessage {
   const { id, spotId, sequenceNumber, userId, displayName, text, sentAt } = row;
-  const author = userId === null ? null : { id: userId, displayName };
+  const author = convertToAuthor(userId, displayName);
   return { id, spotId, sequenceNumber, author, text, sentAt };
 }
 

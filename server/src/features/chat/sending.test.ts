@@ -36,6 +36,15 @@ it("shows a message with only its author's id and display name", async () => {
   ]);
 });
 
+it('accepts the retry of a text that ends in half an emoji', async () => {
+  const message = { id: randomUUID(), text: 'Ora is in \ud83d' };
+  await postMessage(server, user, spot, message);
+
+  const response = await postMessage(server, user, spot, message);
+
+  expect(response.status).toBe(201);
+});
+
 it("publishes a message to the spot's subscribers", async () => {
   const client = await connectEventClient(server);
   await client.subscribeToSpots('chat', spot.id);

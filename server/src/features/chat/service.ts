@@ -8,6 +8,7 @@ import { addMilliseconds, SECOND_MS } from '../../domain/time.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { incrementRevision, selectRevision } from '../../realtime/revisions.ts';
 import { requireSpot } from '../spots/queries.ts';
+import type { Author } from '../users/author.ts';
 import { lockUser } from '../users/queries.ts';
 import { selectBlockedUsers } from './moderation-queries.ts';
 import {
@@ -19,7 +20,6 @@ import {
   selectVisibleMessages,
 } from './queries.ts';
 import type {
-  Author,
   ChatMessage,
   MessageChanges,
   MessagePage,

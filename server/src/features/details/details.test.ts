@@ -29,10 +29,11 @@ const postRevert = (caller, field, body) =>
     .set(caller.headers)
     .send(body);
 const fetchDetails = async () => (await server.api.get(getPath()).expect(200)).body;
-const fetchHistory = async (field, query = {}) =>
+const fetchHistory = async (field, query = {}, caller = createGuest()) =>
   (
     await server.api
       .get(getPath(`/${field}/revisions`))
+      .set(caller.headers)
       .query(query)
       .expect(200)
   ).body;
@@ -197,12 +198,40 @@ describe('reverting', () => {
   it("appends the earlier value as the moderator's revision", async () => {
     await postRevert(moderator, 'parking', revert).expect(200);
 
-    const history = await fetchHistory('parking');
+    const history = await fetchHistory('parking', {}, moderator);
     expect(listValues(history)).toEqual(['Paid', 'Spam', 'Paid']);
     expect(history.revisions[0]).toMatchObject({
       restoredRevision: 1,
       editedBy: { displayName: 'Mara' },
     });
+  });
+
+  it('hides the reverted value from a user who is not a moderator', async () => {
+    await postRevert(moderator, 'parking', revert).expect(200);
+
+    expect(listValues(await fetchHistory('parking', {}, user))).toEqual(['Paid', 'Paid']);
+  });
+
+  it('hides a value that an edit has already replaced with the earlier one', async () => {
+    await putDetail(user, 'parking', 'Paid', 2).expect(200);
+
+    await postRevert(moderator, 'parking', { baseRevision: 3, restoredRevision: 1 }).expect(200);
+
+    expect(listValues(await fetchHistory('parking'))).not.toContain('Spam');
+  });
+
+  it('offers no older page when every older revision is hidden', async () => {
+    await postRevert(moderator, 'parking', { baseRevision: 2, restoredRevision: 0 }).expect(200);
+
+    expect((await fetchHistory('parking', { limit: 1 })).hasOlder).toBe(false);
+  });
+
+  it('stores a retry once', async () => {
+    await postRevert(moderator, 'parking', revert).expect(200);
+
+    const { body } = await postRevert(moderator, 'parking', revert).expect(200);
+
+    expect(body.revision).toBe(3);
   });
 
   it('refuses a guest', async () => {

@@ -1,5 +1,6 @@
 import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
 import { tideRangeSchema } from '../tides/schemas.ts';
+import { convertToAuthor } from '../users/author.ts';
 import type { RevisionPageQuery, SpotDetail } from './schemas.ts';
 
 export type DetailKey = Pick<SpotDetail, 'spotId' | 'field'>;
@@ -13,14 +14,14 @@ interface RevisionRow extends Omit<SpotDetail, 'value' | 'editedBy'> {
 const SELECT_REVISIONS = `
   SELECT spot_id AS spotId, field, revision, value, restored_revision AS restoredRevision,
     edited_at AS editedAt, users.id AS editorId, users.display_name AS editorName
-  FROM spot_detail_revisions LEFT JOIN users ON users.id = edited_by`;
+  FROM spot_detail_revisions AS revisions LEFT JOIN users ON users.id = edited_by`;
 
 function convertToDetail({ value, editorId, editorName, ...row }: RevisionRow): SpotDetail {
   const isRange = row.field === 'tide' && value !== null;
   return {
     ...row,
     value: isRange ? tideRangeSchema.parse(JSON.parse(value)) : value,
-    editedBy: editorId === null ? null : { id: editorId, displayName: editorName },
+    editedBy: convertToAuthor(editorId, editorName),
   };
 }
 
@@ -41,16 +42,28 @@ export async function selectCurrentDetails(
   return rows.map(convertToDetail);
 }
 
+interface RevisionFilter extends RevisionPageQuery {
+  /** Omits the revisions that a later revert has undone. */
+  shouldOmitReverted?: boolean;
+}
+
+const NOT_REVERTED_CONDITION = `NOT EXISTS (
+  SELECT 1 FROM spot_detail_revisions AS reverts
+  WHERE reverts.spot_id = revisions.spot_id AND reverts.field = revisions.field
+    AND reverts.revision > revisions.revision AND reverts.restored_revision < revisions.revision)`;
+
 /** Newest first. */
 export async function selectRevisions(
   queryable: Queryable,
   { spotId, field }: DetailKey,
-  { before = Number.MAX_SAFE_INTEGER, limit }: RevisionPageQuery,
+  { before = Number.MAX_SAFE_INTEGER, limit, shouldOmitReverted }: RevisionFilter,
 ): Promise<SpotDetail[]> {
   const rows = await selectRows<RevisionRow>(
     queryable,
     `${SELECT_REVISIONS}
-     WHERE spot_id = ? AND field = ? AND revision < ? ORDER BY revision DESC LIMIT ?`,
+     WHERE spot_id = ? AND field = ? AND revision < ?
+       AND ${shouldOmitReverted ? NOT_REVERTED_CONDITION : 'TRUE'}
+     ORDER BY revision DESC LIMIT ?`,
     [spotId, field, before, limit],
   );
   return rows.map(convertToDetail);

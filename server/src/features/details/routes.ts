@@ -38,16 +38,16 @@ export const detailRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'listDetailRevisions',
-    summary: "Returns a page of a detail's history",
+    summary: "Returns a page of a detail's history; only moderators see reverted revisions",
     method: 'get',
     path: '/spots/{id}/details/{field}/revisions',
-    access: 'public',
+    access: 'guest',
     params: detailParamsSchema,
     query: revisionPageQuerySchema,
     response: revisionPageSchema,
     errors: { 404: ['spot_not_found'] },
-    handleRequest: ({ database }, { params: { id, field }, query }) =>
-      getRevisionPage(database, { spotId: id, field }, query),
+    handleRequest: ({ database }, { caller, params: { id, field }, query }) =>
+      getRevisionPage(database, { spotId: id, field }, caller.user, query),
   }),
   defineRoute({
     operationId: 'revertDetail',

@@ -3,12 +3,13 @@ import { z } from 'zod';
 import {
   allowNull,
   createQueryNumberSchema,
+  createUserTextSchema,
   idParamsSchema,
   timestampSchema,
   uuidSchema,
 } from '../../http/schemas.ts';
-import { authorSchema } from '../chat/schemas.ts';
 import { tideRangeSchema, usableTideRangeSchema } from '../tides/schemas.ts';
+import { authorSchema } from '../users/author.ts';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -49,7 +50,7 @@ const baseRevisionSchema = z
 
 export const detailEditSchema = z.object({
   baseRevision: baseRevisionSchema,
-  value: z.union([z.string().trim().max(MAX_TEXT_LENGTH), tideRangeSchema], {
+  value: z.union([createUserTextSchema(MAX_TEXT_LENGTH), tideRangeSchema], {
     error: 'Expected text, or an object whose minM and maxM are numbers or null',
   }),
 });

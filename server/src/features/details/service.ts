@@ -10,6 +10,7 @@ import { recomputeForecast } from '../forecasts/recompute.ts';
 import { requireSpot } from '../spots/queries.ts';
 import { getUsableTideRange } from '../tides/service.ts';
 import { lockUser } from '../users/queries.ts';
+import type { UserProfile } from '../users/schemas.ts';
 import {
   countEditsAfter,
   type DetailKey,
@@ -29,7 +30,9 @@ import type {
 const MAX_EDIT_COUNT = 20;
 const EDIT_LIMIT_WINDOW_MS = 10 * MINUTE_MS;
 
-interface DetailChange extends Pick<SpotDetail, 'value' | 'restoredRevision'> {
+type RevisionContent = Pick<SpotDetail, 'value' | 'restoredRevision'>;
+
+interface DetailChange extends RevisionContent {
   baseRevision: number;
   userId: string;
 }
@@ -54,7 +57,16 @@ async function enforceEditLimit(transaction: Queryable, userId: string, now: Dat
   throw new ProblemError(429, 'rate_limited', detail, { retryAfterSeconds });
 }
 
-/** A change to the value that the field already has, as in a retry, returns the current revision. */
+/** A revert to an equal value still hides the revisions in between, unless it is a retry. */
+function isChangeRedundant(
+  current: SpotDetail,
+  { value, restoredRevision }: RevisionContent,
+): boolean {
+  const isNewRevert = restoredRevision !== null && restoredRevision !== current.restoredRevision;
+  return isEqual(current.value, value) && !isNewRevert;
+}
+
+/** A redundant change, such as a retry, returns the current revision. */
 async function appendRevision(
   dependencies: Dependencies,
   key: DetailKey,
@@ -63,7 +75,7 @@ async function appendRevision(
   const { detail, isNew } = await runInTransaction(dependencies.database, async (transaction) => {
     const { id, displayName } = await lockUser(transaction, userId);
     const [current] = await selectRevisions(transaction, key, { limit: 1 });
-    if (current && isEqual(current.value, content.value)) return { detail: current, isNew: false };
+    if (current && isChangeRedundant(current, content)) return { detail: current, isNew: false };
     if (baseRevision !== (current?.revision ?? 0)) throw createConflictError(baseRevision);
 
     const editedAt = dependencies.clock.getTime();
@@ -88,14 +100,17 @@ export async function listDetails(queryable: Queryable, spotId: string): Promise
   };
 }
 
+/** A reverted revision can be abusive, so only moderators see it. */
 export async function getRevisionPage(
   queryable: Queryable,
   key: DetailKey,
-  query: RevisionPageQuery,
+  viewer: Pick<UserProfile, 'isModerator'> | null,
+  { before, limit }: RevisionPageQuery,
 ): Promise<RevisionPage> {
   await requireField(queryable, key);
-  const revisions = await selectRevisions(queryable, key, query);
-  return { revisions, hasOlder: (revisions.at(-1)?.revision ?? 0) > 1 };
+  const filter = { before, limit: limit + 1, shouldOmitReverted: !viewer?.isModerator };
+  const revisions = await selectRevisions(queryable, key, filter);
+  return { revisions: revisions.slice(0, limit), hasOlder: revisions.length > limit };
 }
 
 export async function editDetail(

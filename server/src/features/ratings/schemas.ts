@@ -1,13 +1,7 @@
 import { z } from 'zod';
 
-import { allowNull, isoTimeSchema, sportSchema } from '../../http/schemas.ts';
+import { allowNull, isoTimeSchema, sportSchema, storableYearCheck } from '../../http/schemas.ts';
 import { sessionWindowSchema } from '../forecasts/schemas.ts';
-
-/** MySQL answers a time outside the range of DATETIME with an error. */
-function isStorableTime(time: string): boolean {
-  const year = new Date(time).getUTCFullYear();
-  return year >= 1000 && year <= 9999;
-}
 
 const starsSchema = z.int().min(1).max(5);
 
@@ -33,7 +27,7 @@ export type RatingList = z.infer<typeof ratingListSchema>;
 
 export const newRatingSchema = z.object({
   sport: sportSchema,
-  windowStart: isoTimeSchema.refine(isStorableTime, 'Expected a year from 1000 to 9999'),
+  windowStart: isoTimeSchema.check(storableYearCheck),
   stars: starsSchema,
 });
 export type NewRating = z.infer<typeof newRatingSchema>;

@@ -1,4 +1,4 @@
-import { type Queryable, selectRow, selectRows } from '../../db/database.ts';
+import { type Queryable, selectRow, selectRows, type SqlFragment } from '../../db/database.ts';
 import { convertToDegrees, convertToRadians } from '../../domain/angles.ts';
 import { FORECAST_MAX_AGE_MS } from '../../domain/forecast/forecast-age.ts';
 import type { Candidate } from '../../domain/recommendation.ts';
@@ -6,11 +6,6 @@ import { addMilliseconds } from '../../domain/time.ts';
 import type { RecommendationQuery } from './schemas.ts';
 
 const EARTH_RADIUS_KM = 6370;
-
-interface SqlFragment {
-  sql: string;
-  values: unknown[];
-}
 
 export interface CandidateWindow extends Candidate {
   start: Date;

@@ -184,6 +184,7 @@ it.each([
   ['lat', 91],
   ['lon', 'east'],
   ['date', '2027-02-30'],
+  ['date', '0000-02-29'],
   ['sport', 'sailing'],
 ])('names the parameter in the error for %s=%s', async (field, value) => {
   expect(await fetchList({ [field]: value })).toMatchObject({ status: 400, errors: [{ field }] });

@@ -4,6 +4,7 @@ import {
   createQueryNumberSchema,
   localDateSchema,
   sportSchema,
+  storableYearCheck,
   timestampSchema,
 } from '../../http/schemas.ts';
 import {
@@ -19,7 +20,7 @@ export const recommendationQuerySchema = z.object({
   lat: createQueryNumberSchema(latitudeSchema),
   lon: createQueryNumberSchema(longitudeSchema),
   radiusKm: createQueryNumberSchema(z.number().positive().max(MAX_RADIUS_KM)),
-  date: localDateSchema,
+  date: localDateSchema.check(storableYearCheck),
   sport: sportSchema,
 });
 export type RecommendationQuery = z.infer<typeof recommendationQuerySchema>;

@@ -1,5 +1,6 @@
 import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
 import type { TimeRange } from '../../domain/local-time.ts';
+import { convertToAuthor } from '../users/author.ts';
 import type { WindReport } from './schemas.ts';
 
 const REPORT_COLUMNS = `
@@ -13,7 +14,7 @@ interface ReportRow extends Omit<WindReport, 'author'> {
 }
 
 function convertToReport({ userId, displayName, ...fields }: ReportRow): WindReport {
-  return { ...fields, author: userId === null ? null : { id: userId, displayName } };
+  return { ...fields, author: convertToAuthor(userId, displayName) };
 }
 
 export async function selectReportById(

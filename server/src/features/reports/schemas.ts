@@ -3,11 +3,12 @@ import { z } from 'zod';
 import {
   allowNull,
   createQueryNumberSchema,
+  createUserTextSchema,
   isoTimeSchema,
   timestampSchema,
   uuidSchema,
 } from '../../http/schemas.ts';
-import { authorSchema } from '../chat/schemas.ts';
+import { authorSchema } from '../users/author.ts';
 
 const MAX_WIND_KT = 70;
 const MAX_GUST_KT = 100;
@@ -40,7 +41,7 @@ export const newReportSchema = z
     windKt: z.number().min(0).max(MAX_WIND_KT),
     gustKt: z.number().max(MAX_GUST_KT).nullish(),
     dirDeg: z.int().min(0).max(360).nullish().meta({ description: '360 is stored as 0.' }),
-    note: z.string().trim().max(MAX_NOTE_LENGTH).nullish(),
+    note: createUserTextSchema(MAX_NOTE_LENGTH).nullish(),
     source: reportSourceSchema.optional(),
   })
   .refine(({ windKt, gustKt }) => (gustKt ?? windKt) >= windKt, {

@@ -6,9 +6,9 @@ import { REQUIRED_REPORT_COUNT } from '../../domain/learning/spot-status.ts';
 import { getLocalDate, getLocalDayRange } from '../../domain/local-time.ts';
 import { HOUR_MS } from '../../domain/time.ts';
 import { createValidationError, ProblemError } from '../../http/problem.ts';
-import type { Author } from '../chat/schemas.ts';
 import { requireSpot } from '../spots/queries.ts';
 import type { Spot } from '../spots/schemas.ts';
+import type { Author } from '../users/author.ts';
 import { lockUser } from '../users/queries.ts';
 import {
   countSpotReports,

@@ -1,7 +1,9 @@
+import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { refreshSpots } from '../forecasts/refresh.ts';
 import { updateLearningStatus } from '../reports/service.ts';
 import { computeSpotTerrain } from '../terrain/service.ts';
+import { lockUser } from '../users/queries.ts';
 import { requireSpot, updateCatalogueSpotToEstimating } from './queries.ts';
 import type { Spot } from './schemas.ts';
 
@@ -15,10 +17,14 @@ export async function activateSpot(
   userId: string,
 ): Promise<Spot> {
   const { database, clock, backgroundTasks } = dependencies;
-  const isActivated = await updateCatalogueSpotToEstimating(database, {
-    spotId,
-    userId,
-    addedAt: clock.getTime(),
+  const isActivated = await runInTransaction(database, async (transaction) => {
+    // A concurrent account deletion then gives 401 instead of a foreign key error.
+    await lockUser(transaction, userId);
+    return updateCatalogueSpotToEstimating(transaction, {
+      spotId,
+      userId,
+      addedAt: clock.getTime(),
+    });
   });
   // A catalogue spot can already have enough reports.
   if (isActivated) await updateLearningStatus(database, spotId);

@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { WATER_TYPES } from '../../domain/enums.ts';
 import { uuidSchema } from '../../http/schemas.ts';
+import { readJsonFile } from '../../json-file.ts';
 import { latitudeSchema, longitudeSchema } from './schemas.ts';
 
 const CATALOGUE_DIRECTORY = fileURLToPath(new URL('../../../data/spots', import.meta.url));
@@ -34,16 +35,6 @@ const catalogueEntrySchema = z.strictObject({
 });
 export type CatalogueEntry = z.infer<typeof catalogueEntrySchema>;
 
-async function readCatalogueFile(path: string): Promise<CatalogueEntry[]> {
-  const text = await readFile(path, 'utf8');
-  try {
-    return z.array(catalogueEntrySchema).parse(JSON.parse(text));
-  } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(`Invalid catalogue file: path=${path}\n${reason}`, { cause: error });
-  }
-}
-
 function assertUniqueField(entries: CatalogueEntry[], field: 'id' | 'slug'): void {
   const countByValue = countBy(entries, (entry) => entry[field]);
   const duplicate = findKey(countByValue, (count) => count > 1);
@@ -53,10 +44,9 @@ function assertUniqueField(entries: CatalogueEntry[], field: 'id' | 'slug'): voi
 /** Reads and validates every JSON file in `directory`. */
 export async function readCatalogue(directory = CATALOGUE_DIRECTORY): Promise<CatalogueEntry[]> {
   const fileNames = (await readdir(directory)).filter((name) => name.endsWith('.json'));
-  const files = await Promise.all(
-    fileNames.map((name) => readCatalogueFile(join(directory, name))),
+  const entries = fileNames.flatMap((name) =>
+    readJsonFile(join(directory, name), z.array(catalogueEntrySchema)),
   );
-  const entries = files.flat();
   assertUniqueField(entries, 'id');
   assertUniqueField(entries, 'slug');
   return entries;

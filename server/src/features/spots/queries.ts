@@ -9,7 +9,7 @@ export const SPOT_COLUMNS = `
   spots.thermal, spots.is_tidal AS isTidal, spots.status, spots.model_mix AS modelMix,
   spots.variant_id AS variantId, spots.added_at AS addedAt`;
 
-export function selectSpotById(queryable: Queryable, spotId: string): Promise<Spot | undefined> {
+function selectSpotById(queryable: Queryable, spotId: string): Promise<Spot | undefined> {
   return selectRow(queryable, `SELECT ${SPOT_COLUMNS} FROM spots WHERE id = ?`, [spotId]);
 }
 

@@ -5,7 +5,7 @@ import { createQueryNumberSchema, timestampSchema, uuidSchema } from '../../http
 
 export const DEFAULT_SPOT_LIMIT = 50;
 
-export const spotStatusSchema = z.enum(SPOT_STATUSES).meta({ id: 'SpotStatus' });
+const spotStatusSchema = z.enum(SPOT_STATUSES).meta({ id: 'SpotStatus' });
 export const variantIdSchema = z.enum(VARIANT_IDS).meta({ id: 'VariantId' });
 export const modelMixSchema = z
   .record(z.string(), z.number())
@@ -39,34 +39,27 @@ export const spotListSchema = z.object({ spots: z.array(spotSchema) }).meta({ id
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-/** Treats an empty parameter, as in `?country=&limit=`, like a missing one. */
-function createOptionalParameterSchema<Output>(
-  schema: z.ZodType<Output>,
-): z.ZodOptional<z.ZodType<Output | undefined>> {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
-
-const latitudeBoundSchema = createOptionalParameterSchema(createQueryNumberSchema(latitudeSchema));
-const longitudeBoundSchema = createOptionalParameterSchema(
-  createQueryNumberSchema(longitudeSchema),
-);
+const latitudeBoundSchema = createQueryNumberSchema(latitudeSchema).optional();
+const longitudeBoundSchema = createQueryNumberSchema(longitudeSchema).optional();
 
 export const spotSearchSchema = z
   .object({
     query: z.string().trim().max(100).optional(),
-    country: createOptionalParameterSchema(z.string().trim().length(2).toUpperCase()),
-    status: createOptionalParameterSchema(spotStatusSchema),
+    country: z.string().trim().length(2).toUpperCase().optional(),
+    status: spotStatusSchema.optional(),
     south: latitudeBoundSchema,
     west: longitudeBoundSchema,
     north: latitudeBoundSchema,
     east: longitudeBoundSchema,
-    sort: createOptionalParameterSchema(z.enum(['relevance', 'popular'])).meta({
+    sort: z.enum(['relevance', 'popular']).optional().meta({
       description:
         '`relevance`, the default, starts with name matches; `popular` with the most followed.',
     }),
-    limit: createOptionalParameterSchema(createQueryNumberSchema(z.int().min(1).max(500))).meta({
-      description: `Defaults to ${DEFAULT_SPOT_LIMIT}.`,
-    }),
+    limit: createQueryNumberSchema(z.int().min(1).max(500))
+      .optional()
+      .meta({
+        description: `Defaults to ${DEFAULT_SPOT_LIMIT}.`,
+      }),
   })
   .refine(
     ({ south, west, north, east }) =>

@@ -1,12 +1,7 @@
-import { type Queryable, selectRows } from '../../db/database.ts';
+import { type Queryable, selectRows, type SqlFragment } from '../../db/database.ts';
 import { SPOT_COLUMNS } from './queries.ts';
 import { DEFAULT_SPOT_LIMIT, type Spot, type SpotSearch } from './schemas.ts';
 import { splitSearchWords, TERM_PRIORITY } from './search-terms.ts';
-
-interface SqlFragment {
-  sql: string;
-  values: unknown[];
-}
 
 const EXACT_NAME_RANK = TERM_PRIORITY.nameStart - 1;
 const SEPARATE_WORDS_RANK = TERM_PRIORITY.keyword + 1;
