@@ -6,7 +6,7 @@ import type { MapView } from '@/services/map-view';
 
 async function importMapView(): Promise<MapView> {
   if (buildConfig.googleMapsPlatforms.includes(Platform.OS)) {
-    return (await import('@/components/map/google-map-view')).GoogleMapView;
+    return (await import('./google-map-view')).GoogleMapView;
   }
   return (await import('./preview-map/preview-map-view')).PreviewMapView;
 }
