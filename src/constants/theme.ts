@@ -99,6 +99,12 @@ export const FONT_FAMILIES = {
   extraBold: 'NationalPark_800ExtraBold',
 } as const;
 
+/**
+ * The accent of a capital such as Ü or Š rises above the titles' line heights, and phones clip
+ * text at its padding edge. The margin keeps the layout unchanged.
+ */
+const ACCENT_CLEARANCE = { paddingTop: 6, marginTop: -6 };
+
 export const TEXT_STYLES = {
   stepper: {
     fontFamily: FONT_FAMILIES.extraBold,
@@ -107,14 +113,21 @@ export const TEXT_STYLES = {
     letterSpacing: -0.5,
   },
   display: {
+    ...ACCENT_CLEARANCE,
     fontFamily: FONT_FAMILIES.extraBold,
     fontSize: 34,
     lineHeight: 38,
     letterSpacing: -0.5,
   },
-  title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 26, lineHeight: 30, letterSpacing: -0.3 },
-  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 26 },
-  subheading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 22 },
+  title: {
+    ...ACCENT_CLEARANCE,
+    fontFamily: FONT_FAMILIES.extraBold,
+    fontSize: 26,
+    lineHeight: 30,
+    letterSpacing: -0.3,
+  },
+  heading: { ...ACCENT_CLEARANCE, fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 26 },
+  subheading: { ...ACCENT_CLEARANCE, fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 22 },
   metric: { fontSize: 20, lineHeight: 24, fontWeight: '700', letterSpacing: -0.4 },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

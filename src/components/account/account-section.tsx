@@ -6,7 +6,6 @@ import { BlockedUsersRow } from '@/components/chat/blocked-users-row';
 import { Avatar } from '@/components/ui/avatar';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { SectionHeader } from '@/components/ui/section-header';
-import { TextLink } from '@/components/ui/text-link';
 import { useSignOut } from '@/hooks/use-account';
 import { useSession } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
@@ -14,7 +13,7 @@ import { useToast } from '@/hooks/use-toast';
 import { DeleteDataRow } from './delete-data-row';
 import { DisplayNameRow } from './display-name-row';
 
-/** `children` are further rows, shown above "Delete my data". */
+/** `children` are further rows, shown above "Sign out" and "Delete my data". */
 export function AccountSection({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { user } = useSession();
@@ -36,7 +35,6 @@ export function AccountSection({ children }: { children?: ReactNode }): ReactNod
             title={user.displayName ?? t('account.name.missing')}
             titleVariant="strong"
             subtitle={user.email ?? undefined}
-            action={<TextLink label={t('account.signOut')} onPress={handleSignOut} />}
           />
         ) : (
           <ListRow
@@ -52,6 +50,14 @@ export function AccountSection({ children }: { children?: ReactNode }): ReactNod
         {user && <DisplayNameRow displayName={user.displayName} />}
         {user && <BlockedUsersRow />}
         {children}
+        {user && (
+          <ListRow
+            title={t('account.signOut')}
+            titleColor="link"
+            hasChevron={false}
+            onPress={handleSignOut}
+          />
+        )}
         {/* The key closes an account's confirmation when its session expires. */}
         <DeleteDataRow key={user?.id} />
       </ListGroup>

@@ -14,6 +14,7 @@ import { StatusTag } from '@/components/ui/status-tag';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useSession } from '@/hooks/use-session';
 import { useDetailHistory, type SpotDetail } from '@/hooks/use-spot-details';
 
@@ -56,6 +57,7 @@ function RevisionList({ params, revisions, isComplete }: RevisionListProps): Rea
   const { t } = useTranslation();
   const { user } = useSession();
   const { formatValue, formatByline } = useDetailTexts();
+  const isLargeText = useIsLargeText();
   const [request, setRequest] = useState<RevertRequest | null>(null);
   const baseRevision = revisions[0]?.revision ?? 0;
   const initialEntry = {
@@ -78,8 +80,8 @@ function RevisionList({ params, revisions, isComplete }: RevisionListProps): Rea
             title={text}
             titleColor={revision === 0 ? 'textSecondary' : 'text'}
           >
-            <View style={styles.footer}>
-              <Text variant="note" color="textSecondary" style={styles.byline}>
+            <View style={isLargeText ? styles.stackedFooter : styles.footer}>
+              <Text variant="note" color="textSecondary" style={!isLargeText && styles.byline}>
                 {byline}
               </Text>
               {revision === baseRevision && (
@@ -94,7 +96,7 @@ function RevisionList({ params, revisions, isComplete }: RevisionListProps): Rea
                   onPress={() => {
                     setRequest({ baseRevision, restoredRevision: revision, text });
                   }}
-                  style={styles.link}
+                  style={!isLargeText && styles.link}
                 />
               )}
             </View>
@@ -116,6 +118,7 @@ function RevisionList({ params, revisions, isComplete }: RevisionListProps): Rea
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.xxs },
+  stackedFooter: { alignItems: 'flex-start', gap: SPACING.xs },
   byline: { flex: 1 },
   link: { marginVertical: -SPACING.lg },
 });

@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
 import type { DetailField } from '@/domain/spot-details';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import type { CurrentDetail } from './current-detail';
 import { useDetailTexts } from './use-detail-texts';
@@ -39,6 +40,7 @@ export function DetailRow({ detail, onEdit, onOpenHistory }: DetailRowProps): Re
   const { field, value, latestRevision, isEstimate } = detail;
   const { t } = useTranslation();
   const { formatValue, formatByline } = useDetailTexts();
+  const lineStyles = useIsLargeText() ? stackedStyles : inlineStyles;
   const title = t(`details.fields.${field}.title`);
   const editLabel = t(value ? 'details.actions.edit' : 'details.actions.add');
   const historyLabel = t('details.actions.history');
@@ -47,8 +49,8 @@ export function DetailRow({ detail, onEdit, onOpenHistory }: DetailRowProps): Re
     <View style={styles.row}>
       <IconCircle icon={FIELD_ICONS[field]} />
       <View style={styles.body}>
-        <View style={styles.line}>
-          <Text role="heading" variant="subheading" style={styles.lineText}>
+        <View style={lineStyles.line}>
+          <Text role="heading" variant="subheading" style={lineStyles.lineText}>
             {title}
           </Text>
           <TextLink
@@ -59,7 +61,7 @@ export function DetailRow({ detail, onEdit, onOpenHistory }: DetailRowProps): Re
             onPress={() => {
               onEdit(field);
             }}
-            style={styles.link}
+            style={lineStyles.link}
           />
         </View>
         {value ? (
@@ -68,13 +70,13 @@ export function DetailRow({ detail, onEdit, onOpenHistory }: DetailRowProps): Re
           <Text color="textSecondary">{t(`details.fields.${field}.prompt`)}</Text>
         )}
         {isEstimate && (
-          <View style={styles.line}>
+          <View style={lineStyles.line}>
             <StatusTag label={t('details.tide.estimate')} isDashed />
           </View>
         )}
         {latestRevision && (
-          <View style={styles.line}>
-            <Text variant="note" color="textSecondary" style={styles.lineText}>
+          <View style={lineStyles.line}>
+            <Text variant="note" color="textSecondary" style={lineStyles.lineText}>
               {formatByline(latestRevision)}
             </Text>
             <TextLink
@@ -85,7 +87,7 @@ export function DetailRow({ detail, onEdit, onOpenHistory }: DetailRowProps): Re
               onPress={() => {
                 onOpenHistory(field);
               }}
-              style={styles.link}
+              style={lineStyles.link}
             />
           </View>
         )}
@@ -97,8 +99,17 @@ export function DetailRow({ detail, onEdit, onOpenHistory }: DetailRowProps): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xl, padding: SPACING.xl, paddingRight: SPACING.gutter },
   body: { flex: 1, gap: SPACING.xxs },
+});
+
+const inlineStyles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lineText: { flex: 1 },
   // The touch target extends beyond its line of text.
   link: { marginVertical: -SPACING.xl },
+});
+
+const stackedStyles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  lineText: { alignSelf: 'stretch' },
+  link: { justifyContent: 'flex-start' },
 });

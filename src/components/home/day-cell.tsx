@@ -72,13 +72,15 @@ export function DayCell({ date, day, timeZone, isWide }: DayCellProps): ReactNod
 
 const styles = StyleSheet.create({
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     paddingVertical: SPACING.xs,
     borderRadius: RADII.badge,
     borderWidth: SIZES.outline,
   },
-  wideCell: { flex: 1.8, minWidth: 58 },
+  // Not `minWidth`, which Yoga adds to a cell's share of the row and a browser does not.
+  wideCell: { flexBasis: 33 },
   weekday: { fontWeight: '500' },
   weekend: { fontWeight: '800' },
   wind: { fontWeight: '700', lineHeight: 20 },

@@ -12,6 +12,7 @@ import { StatusTag } from '@/components/ui/status-tag';
 import { Text } from '@/components/ui/text';
 import { SPACING, type ColorName } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { Recommendation } from '@/hooks/use-recommendations';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -60,6 +61,7 @@ export function RecommendationRow({
   const { spot, window, distanceKm, isEstimate, warningTypes } = recommendation;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { formatHourRange, formatWindRange, formatZoneLabel } = useFormatters();
   // In the order in which a screen reader speaks them.
   const texts = {
@@ -85,8 +87,8 @@ export function RecommendationRow({
         {rank}
       </Text>
       <View style={styles.body}>
-        <View style={styles.header}>
-          <Text variant="subheading" style={styles.name}>
+        <View style={isLargeText ? styles.stackedHeader : styles.header}>
+          <Text variant="subheading" style={!isLargeText && styles.name}>
             {spot.name}
           </Text>
           <GradeBadge grade={window.grade} />
@@ -137,6 +139,7 @@ const styles = StyleSheet.create({
   rank: { minWidth: 26 },
   body: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedHeader: { alignItems: 'flex-start' },
   name: { flex: 1 },
   footer: {
     flexDirection: 'row',

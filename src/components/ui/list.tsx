@@ -96,7 +96,7 @@ function ListRowContent({
     <>
       {leading}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={styles.texts}>
+        <View style={isLargeText ? styles.stackedTexts : styles.texts}>
           <Text variant={titleVariant} color={titleColor}>
             {title}
           </Text>
@@ -136,7 +136,8 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
-  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  stackedTexts: { alignSelf: 'stretch' },
   value: { flexShrink: 1 },
   chevron: { marginHorizontal: -SPACING.xs },
   action: { paddingRight: SPACING.gutter },

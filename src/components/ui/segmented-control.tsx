@@ -82,6 +82,7 @@ interface SegmentProps {
 
 function Segment({ option, isSelected, onPress }: SegmentProps): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -95,6 +96,7 @@ function Segment({ option, isSelected, onPress }: SegmentProps): ReactNode {
         <View
           style={[
             styles.capsule,
+            isLargeText && styles.wrappedCapsule,
             { backgroundColor: pressed ? colors.inset : colors.card, borderColor: colors.card },
             isSelected && { backgroundColor: colors.accent, borderColor: colors.onAccent },
           ]}
@@ -128,4 +130,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.capsule,
     borderWidth: SIZES.outline,
   },
+  wrappedCapsule: { paddingHorizontal: SPACING.md },
 });

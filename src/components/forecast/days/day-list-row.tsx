@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import { playSelectionHaptic } from '@/services/haptics';
 
@@ -45,6 +46,7 @@ export function DayListRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatShortTemp } = useFormatters();
+  const isLargeText = useIsLargeText();
   const texts = useDayTexts(day, timeZone);
   const hasWindows = day.windows.length > 0;
 
@@ -87,8 +89,8 @@ export function DayListRow({
         </Text>
       </View>
       <WindowStrip axis={day.axis} windows={day.windows} />
-      <View style={styles.footer}>
-        <View style={styles.notes}>
+      <View style={!isLargeText && styles.footer}>
+        <View style={!isLargeText && styles.notes}>
           <Text variant="note" color="textSecondary" style={styles.text}>
             {texts.wind}
           </Text>

@@ -56,6 +56,7 @@ export function BarRow({ label, value, fraction, color }: BarRowProps): ReactNod
 const styles = StyleSheet.create({
   block: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xxl },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  bar: { flex: 1 },
+  // With a basis of 0, the bar would stay beside a full-width label and have no width.
+  bar: { flexGrow: 1, flexBasis: '10%' },
   value: { minWidth: 64, paddingLeft: SPACING.xs },
 });

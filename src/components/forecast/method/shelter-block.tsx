@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+  // No `flexShrink`: Yoga ignores the basis of a row's only child that both grows and shrinks.
+  texts: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xxs },
 });
