@@ -20,7 +20,7 @@ export function FollowButton({ spot }: { spot: ApiSchemas['Spot'] }): ReactNode 
 
   function handleError(error: Error): void {
     if (hasErrorCode(error, 'follow_limit_reached')) {
-      router.push({ pathname: '/paywall', params: { spotId: spot.id } });
+      router.navigate({ pathname: '/paywall', params: { spotId: spot.id } });
     } else {
       showErrorToast(error);
     }

@@ -45,7 +45,7 @@ export function ForecastCredits({
           isSmall
           label={t('legal.credits.title')}
           onPress={() => {
-            router.push('/legal/credits');
+            router.navigate('/legal/credits');
           }}
         />
       </WeatherCredit>

@@ -45,7 +45,7 @@ export function BestWindowCard({ follow: { spot, days }, window }: BestWindowCar
         </>
       }
       onPress={() => {
-        router.push({ pathname: '/spot/[id]', params: { id: spot.id, date: window.date } });
+        router.navigate({ pathname: '/spot/[id]', params: { id: spot.id, date: window.date } });
       }}
     >
       {warningTypes.length > 0 && (

@@ -69,7 +69,7 @@ export function FollowCard({ follow, checkInCount }: FollowCardProps): ReactNode
       style={styles.card}
       aria-label={[spot.name, occupancyText, ...weekTexts].filter(Boolean).join('. ')}
       onPress={() => {
-        router.push({ pathname: '/spot/[id]', params: { id: spot.id } });
+        router.navigate({ pathname: '/spot/[id]', params: { id: spot.id } });
       }}
     >
       <View style={styles.header}>

@@ -22,7 +22,7 @@ export function LockedFollows({ follows }: { follows: ApiSchemas['Follow'][] }):
         <TextLink
           label={t('home.locked.action')}
           onPress={() => {
-            router.push('/paywall');
+            router.navigate('/paywall');
           }}
         />
       </SectionHeader>

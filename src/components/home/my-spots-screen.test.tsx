@@ -24,6 +24,19 @@ describe('Home', () => {
     expect(await findTorboleCard()).toBeOnTheScreen();
   });
 
+  it('opens one Spot screen for a double tap', async () => {
+    const app = await installWithFollows(torbole);
+    await app.launchApp();
+    const card = await findTorboleCard();
+
+    fireEvent.press(card);
+    fireEvent.press(card);
+    await screen.findByRole('tab', { name: 'Forecast' });
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(app.getRoute()).toBe('/');
+  });
+
   it("names each day's grade, peak wind and warning", async () => {
     const app = await installWithFollows(torbole);
 

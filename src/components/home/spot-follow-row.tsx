@@ -22,7 +22,7 @@ export function SpotFollowRow({ spot, leading }: SpotFollowRowProps): ReactNode 
       leading={leading}
       action={<FollowButton spot={spot} />}
       onPress={() => {
-        router.push({ pathname: '/spot/[id]', params: { id: spot.id } });
+        router.navigate({ pathname: '/spot/[id]', params: { id: spot.id } });
       }}
     />
   );

@@ -44,7 +44,7 @@ export function RecommendScreen(): ReactNode {
   }, [center]);
 
   function openSpot(id: string): void {
-    router.push({ pathname: '/spot/[id]', params: { id, date } });
+    router.navigate({ pathname: '/spot/[id]', params: { id, date } });
   }
 
   function openSheet(): void {
