@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Speaks `message` when it appears or changes. On phones the `alert` role alone announces nothing. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

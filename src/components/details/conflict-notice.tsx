@@ -22,6 +22,7 @@ export function ConflictNotice({ revision }: { revision: SpotDetail }): ReactNod
   return (
     <>
       <Banner
+        isAnnounced
         tone="warning"
         title={t('details.conflict.title')}
         detail={t('details.conflict.message')}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,8 @@ const CODE_LENGTH = 6;
 interface CodeStepProps {
   email: string;
   credentialToLink?: PlatformCredential;
+  /** Called for Android's back button and the iOS back swipe, in place of closing the screen. */
+  onBack: () => void;
 }
 
 /** Returns null unless `error` is the server's refusal of `code`. */
@@ -32,7 +35,7 @@ function getRefusalText(
   return null;
 }
 
-export function CodeStep({ email, credentialToLink }: CodeStepProps): ReactNode {
+export function CodeStep({ email, credentialToLink, onBack }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const signIn = useCodeSignIn();
@@ -42,6 +45,8 @@ export function CodeStep({ email, credentialToLink }: CodeStepProps): ReactNode 
   const refusalText = getRefusalText(signIn.error, signIn.variables?.code, t);
   const codeErrorText = isIncomplete ? t('account.code.incomplete') : refusalText;
   const requestError = codeRequest.error ?? (refusalText ? null : signIn.error);
+
+  usePreventRemove(true, onBack);
 
   function submitCode(submittedCode: string): void {
     setIsIncomplete(submittedCode.length < CODE_LENGTH);

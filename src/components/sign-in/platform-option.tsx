@@ -46,6 +46,7 @@ function PlatformErrorBanner({ error }: { error: Error }): ReactNode {
   if (isNetworkError(error) || isRateLimitError(error)) return <RequestErrorBanner error={error} />;
   return (
     <Banner
+      isAnnounced
       tone="warning"
       title={t('account.errors.title')}
       detail={t('account.errors.platform')}

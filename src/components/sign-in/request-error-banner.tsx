@@ -17,6 +17,7 @@ export function RequestErrorBanner({ error, rateLimitAction }: RequestErrorBanne
   if (isRateLimitError(error)) {
     return (
       <Banner
+        isAnnounced
         tone="slowDown"
         title={t('ui.slowDown')}
         detail={t('account.errors.rateLimited')}
@@ -27,6 +28,7 @@ export function RequestErrorBanner({ error, rateLimitAction }: RequestErrorBanne
   if (hasErrorCode(error, 'mail_unavailable')) {
     return (
       <Banner
+        isAnnounced
         tone="warning"
         title={t('account.errors.mailTitle')}
         detail={t('account.errors.mail')}
@@ -35,6 +37,7 @@ export function RequestErrorBanner({ error, rateLimitAction }: RequestErrorBanne
   }
   return (
     <Banner
+      isAnnounced
       tone={isNetworkError(error) ? 'offline' : 'warning'}
       title={t('account.errors.title')}
       detail={getErrorText(error, t)}

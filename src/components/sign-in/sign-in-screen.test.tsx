@@ -1,4 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { testIdentitySignIn } from '../../../dev/test-identity-sign-in';
 import { pressButton } from '../../../test/press-button';
@@ -29,6 +31,28 @@ describe('Sign-in screen', () => {
 
     await screen.findByRole('button', { name: 'Sign out' });
     expect(state.users.at(-1)).toMatchObject({ displayName: 'Jo', windUnit: 'bft' });
+  });
+
+  it('returns from the code to the typed address on a system back action', async () => {
+    await openSignIn();
+    await submitEmail('jo@whitecap.test');
+    await screen.findByLabelText('Six-digit code');
+
+    act(() => router.back());
+
+    expect(await screen.findByDisplayValue('jo@whitecap.test')).toBeVisible();
+  });
+
+  it('announces a failed request to screen readers', async () => {
+    const { state } = await openSignIn();
+    state.switches.refusalStatus = 429;
+
+    await submitEmail();
+
+    await screen.findByRole('status', { name: /Slow down/ });
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('Slow down'),
+    );
   });
 
   it('names the action that resumes', async () => {

@@ -26,6 +26,10 @@ export function SignInScreen(): ReactNode {
   const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
   const { identity, credentialToLink } = platformSignIn.data ?? {};
 
+  function closeCodeStep(): void {
+    setCodeRecipient(null);
+  }
+
   if (user?.displayName) {
     return (
       <Screen>
@@ -49,12 +53,12 @@ export function SignInScreen(): ReactNode {
 
   if (codeRecipient !== null) {
     return (
-      <Screen
-        onBack={() => {
-          setCodeRecipient(null);
-        }}
-      >
-        <CodeStep email={codeRecipient} credentialToLink={credentialToLink} />
+      <Screen onBack={closeCodeStep}>
+        <CodeStep
+          email={codeRecipient}
+          credentialToLink={credentialToLink}
+          onBack={closeCodeStep}
+        />
       </Screen>
     );
   }

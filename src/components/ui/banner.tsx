@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -55,6 +56,8 @@ interface BannerProps {
   icon?: LucideIcon;
   /** Replaces the icon with a spinner. */
   isBusy?: boolean;
+  /** Makes screen readers speak the banner. For the result of something that the user did. */
+  isAnnounced?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -64,11 +67,13 @@ export function Banner({
   detail,
   icon,
   isBusy = false,
+  isAnnounced = false,
   action,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const toneStyle = TONES[tone];
   const isWarning = tone === 'warning';
+  useAnnouncement(isAnnounced ? [title, detail].filter(Boolean).join('. ') : null);
 
   return (
     <View

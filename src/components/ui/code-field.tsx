@@ -13,7 +13,10 @@ interface CodeFieldProps extends InputProps {
   error?: string | null;
 }
 
-/** One invisible input lies over the digit boxes, so that paste and code autofill work. */
+/**
+ * One invisible input lies over the digit boxes, so that paste and code autofill work. It keeps its
+ * caret, because Android shows no paste menu with `caretHidden`.
+ */
 export function CodeField({
   label,
   value,
@@ -58,7 +61,6 @@ export function CodeField({
           inputMode="numeric"
           autoComplete="one-time-code"
           keyboardAppearance={scheme}
-          caretHidden
           onFocus={() => {
             setIsFocused(true);
           }}

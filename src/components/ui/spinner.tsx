@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -14,6 +14,9 @@ export function Spinner({ label, color = 'text' }: SpinnerProps): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <ActivityIndicator aria-label={label} aria-hidden={label === undefined} color={colors[color]} />
+    // The native indicator ignores aria-* props.
+    <View accessible={label !== undefined} aria-label={label} aria-hidden={label === undefined}>
+      <ActivityIndicator color={colors[color]} />
+    </View>
   );
 }
