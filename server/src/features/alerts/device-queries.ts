@@ -1,7 +1,7 @@
 import { executeStatement, type Queryable, selectRow } from '../../db/database.ts';
 import { ProblemError } from '../../http/problem.ts';
 
-/** Stores nothing if the session has ended since the request was authenticated. */
+/** IGNORE skips the row if the session has ended since the request was authenticated. */
 export async function upsertAlertDevice(
   queryable: Queryable,
   sessionId: string,
@@ -9,9 +9,9 @@ export async function upsertAlertDevice(
 ): Promise<void> {
   await executeStatement(
     queryable,
-    `INSERT INTO alert_devices (session_id, token) SELECT id, ? FROM sessions WHERE id = ?
+    `INSERT IGNORE INTO alert_devices (session_id, token) VALUES (?, ?)
      ON DUPLICATE KEY UPDATE token = VALUES(token)`,
-    [token, sessionId],
+    [sessionId, token],
   );
 }
 

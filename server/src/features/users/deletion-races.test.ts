@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { createUser } from '../../../test/factories.ts';
 import { createSpot } from '../../../test/spot-factory.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
+import { upsertAlertDevice } from '../alerts/device-queries.ts';
 
 /** The order of two concurrent requests varies, so the test repeats them. */
 const ATTEMPT_COUNT = 10;
@@ -23,4 +26,10 @@ it('answers an activation during the deletion of its user with 200 or 401', asyn
 
     expect([200, 401]).toContain(activation.status);
   }
+});
+
+it('skips the alert device of a session that was deleted after authentication', async () => {
+  const registration = upsertAlertDevice(server.database, randomUUID(), randomUUID());
+
+  await expect(registration).resolves.toBeUndefined();
 });
