@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { findChart, installForecastApp } from '../../../test/forecast-app';
+import { findChart, installForecastApp, setClock } from '../../../test/forecast-app';
 
 it('shows the day that is selected in the list in the summary and the chart', async () => {
   const { openSpot } = await installForecastApp();
@@ -64,4 +64,21 @@ it('gives the measured errors in knots when the unit is Beaufort', async () => {
 
   expect(await screen.findByText('2.1 kt')).toBeOnTheScreen();
   expect(screen.getByText('4.6 kt')).toBeOnTheScreen();
+});
+
+it('reduces a summary to its warning once a window that it describes has ended', async () => {
+  const { openSpot, state, forecast } = await installForecastApp();
+  state.forecastOverrides.summaries = [
+    {
+      ...forecast.summaries[0],
+      text: 'A great session from 13 to 17. Watch out for thunderstorms.',
+      warning: 'Watch out for thunderstorms.',
+      generatedAt: '2027-07-15T09:41:00+02:00',
+    },
+  ];
+  setClock('2027-07-15T17:30:00+02:00');
+
+  await openSpot();
+
+  expect(await screen.findByText('Watch out for thunderstorms.')).toBeOnTheScreen();
 });

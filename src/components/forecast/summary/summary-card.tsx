@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerCard, type Answer } from '@/components/ui/answer-card';
+import { getEpochMs } from '@/domain/time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNowMs } from '@/hooks/use-now-ms';
 
@@ -23,6 +24,16 @@ function getAnswer(window: SessionWindow | undefined): Answer {
   return window.isSafe ? window.grade : 'unsafe';
 }
 
+/** A cached text can promise a window that has ended since, and then only its warning applies. */
+function getSummaryText({ summary, windows }: DayForecast, nowMs: number): string | undefined {
+  if (!summary) return undefined;
+  const generatedAtMs = getEpochMs(summary.generatedAt);
+  const isExpired = windows.some(
+    (window) => hasWindowEnded(window, nowMs) && !hasWindowEnded(window, generatedAtMs),
+  );
+  return isExpired ? (summary.warning ?? undefined) : summary.text;
+}
+
 export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatHourRange } = useFormatters();
@@ -40,7 +51,7 @@ export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardPr
       answer={getAnswer(window)}
       tag={hasEnded ? t('forecast.ended') : t(`common.sports.${forecast.sport}`)}
       title={title}
-      message={day.summary?.text}
+      message={getSummaryText(day, nowMs)}
       footer={window && <WindowMetrics window={window} day={day} />}
     >
       <WarningList
