@@ -1,6 +1,13 @@
 import type { ApiSchemas } from '@/services/api/api-client';
 
-import { type CoreState, requireSpot, requireUser, StubError, type UserProfile } from './core';
+import {
+  type CoreState,
+  findUser,
+  requireSpot,
+  requireUser,
+  StubError,
+  type UserProfile,
+} from './core';
 import type { FeatureStub } from './handlers';
 
 type SpotDetail = ApiSchemas['SpotDetail'];
@@ -28,6 +35,12 @@ export function createDetailStub(core: CoreState): FeatureStub<DetailState> {
 
   function listRevisions({ id, field }: DetailParams): SpotDetail[] {
     return revisions.filter((detail) => detail.spotId === id && detail.field === field);
+  }
+
+  function isReverted({ spotId, field, revision }: SpotDetail): boolean {
+    return listRevisions({ id: spotId, field }).some(
+      (later) => later.revision > revision && (later.restoredRevision ?? Infinity) < revision,
+    );
   }
 
   function requireCurrentRevision(params: DetailParams, baseRevision: number): void {
@@ -64,9 +77,13 @@ export function createDetailStub(core: CoreState): FeatureStub<DetailState> {
             : ESTIMATED_TIDE_RANGE;
         return { details, usableTideRange: isTidal ? usableTideRange : null };
       },
-      listDetailRevisions({ params, query }) {
+      listDetailRevisions(request) {
+        const { params, query } = request;
+        const isModerator = findUser(core, request)?.isModerator ?? false;
         const before = Number(query.before ?? Infinity);
-        const matches = listRevisions(params).filter(({ revision }) => revision < before);
+        const matches = listRevisions(params)
+          .filter(({ revision }) => revision < before)
+          .filter((detail) => isModerator || !isReverted(detail));
         return { revisions: matches.slice(0, PAGE_SIZE), hasOlder: matches.length > PAGE_SIZE };
       },
       editDetail(request) {

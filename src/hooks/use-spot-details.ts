@@ -59,6 +59,7 @@ export function useDetailHistory(path: DetailParams): UseInfiniteQueryResult<Spo
   const api = useApi();
 
   return useInfiniteQuery({
+    ...CACHE_POLICIES.user,
     queryKey: [...getDetailsQueryKey(path.id), 'history', path.field],
     initialPageParam: undefined as number | undefined,
     queryFn: ({ pageParam, signal }) => {
