@@ -2,6 +2,8 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
+import { sessionStore } from '@/services/session-store';
+
 import { device, resetDevice } from '../fake-device';
 import { resetMemoryStorage } from '../memory-async-storage';
 
@@ -19,6 +21,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // Responses arrive between a test's steps, and the cache's timers must not keep Jest running.
 notifyManager.setNotifyFunction((notifyObserver) => act(notifyObserver));
+const setSessionState = sessionStore.setState;
+sessionStore.setState = (state) => act(() => setSessionState(state));
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
