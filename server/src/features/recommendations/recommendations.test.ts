@@ -135,6 +135,16 @@ describe('tide', () => {
     });
   });
 
+  it('ranks a spot whose usable tide has passed below one with less wind', async () => {
+    const getValues = createDailyWind(8, 16, { windKt: 22 });
+    await createTidalSpot('cuxhaven-sahlenburg', { minM: 2.8, maxM: null }, getValues);
+    await createForecastSpot({ slug: 'lighter' }, createDailyWind(13, 17, { windKt: 14 }));
+
+    server.clock.setTime('2027-07-15T12:00:00Z');
+
+    expect(await fetchSlugs()).toEqual(['lighter', 'cuxhaven-sahlenburg']);
+  });
+
   it('offers no date on which the tide is never usable', async () => {
     await createTidalSpot('buesum', { minM: 5.5, maxM: null });
 

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { orderBy, round } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -34,7 +34,7 @@ async function loadRecommendations(
   const tidalSpots = spots.filter(({ isTidal }) => isTidal);
   const tideRanges = await getUsableTideRanges(queryable, tidalSpots);
 
-  return candidates.flatMap(({ spotId, start, distanceKm }) => {
+  const recommendations = candidates.flatMap(({ spotId, start, distanceKm }) => {
     const spot = spots.find(({ id }) => id === spotId);
     const overview = overviews.find((each) => each.spotId === spotId);
     const window = windows.find(
@@ -44,17 +44,20 @@ async function loadRecommendations(
     if (!spot || !overview || !window?.isSafe) return [];
 
     const tide = { station: getTideStation(spot.slug), usableRange: tideRanges.get(spotId) };
+    const reason = buildReason(window, tide, now);
     return {
       spot,
       window,
-      rankScore: round(computeRankScore(window), 1),
+      // The stored tide fit still includes a usable span that has passed.
+      rankScore: reason.type === 'tide_unusable' ? 0 : round(computeRankScore(window), 1),
       distanceKm,
-      reason: buildReason(window, tide, now),
+      reason,
       isEstimate: spot.status === 'catalogue' || spot.status === 'estimating',
       warningTypes: overview.days.find((day) => day.date === date)?.warningTypes ?? [],
       updatedAt: overview.updatedAt,
     };
   });
+  return orderBy(recommendations, ['rankScore'], ['desc']);
 }
 
 async function findEmptyReason(
