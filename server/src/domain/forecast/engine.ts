@@ -76,8 +76,11 @@ export function computeWeatherDays(
   }));
 }
 
-function computeTideFit(window: TimeRange, { tide }: GradingContext): number | null {
+function computeTideFit(window: TimeRange, { tide, fetchedAtMs }: GradingContext): number | null {
   if (!tide?.usableRange) return null;
+  // A running window whose usable tide has passed must no longer be promoted or alerted.
+  const remainder = { startMs: Math.max(window.startMs, fetchedAtMs), endMs: window.endMs };
+  if (computeUsableTideShare(tide.station, remainder, tide.usableRange) === 0) return 0;
   return round(computeUsableTideShare(tide.station, window, tide.usableRange), 2);
 }
 

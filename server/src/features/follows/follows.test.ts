@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { countBy, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { createGuest, createUser } from '../../../test/factories.ts';
+import { createGuest, createUser, insertRow } from '../../../test/factories.ts';
 import { createDailyWind, createForecast } from '../../../test/fake-weather.ts';
 import { createSpot } from '../../../test/spot-factory.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
@@ -142,6 +142,21 @@ describe('GET /follows', () => {
     const { promotedWindows } = await getFollowList(guest);
 
     expect(promotedWindows[0]).toMatchObject({ spotId: epicSpot.id, date: '2027-07-15' });
+  });
+
+  it('does not promote a running window whose usable tide has passed', async () => {
+    const guest = createGuest();
+    const spot = await createSpot(server, { slug: 'cuxhaven-sahlenburg', isTidal: true });
+    const revision = { field: 'tide', value: '{"minM":1.8,"maxM":null}', editedAt: new Date(0) };
+    await insertRow(server, 'spot_detail_revisions', { spotId: spot.id, ...revision });
+    await putFollow(guest, spot);
+    server.clock.setTime('2027-07-15T13:00:00Z');
+
+    await createForecast(server, spot, ({ date, hour }) => ({
+      windKt: date === '2027-07-15' && hour < 16 ? 22 : 5,
+    }));
+
+    expect((await getFollowList(guest)).promotedWindows).toEqual([]);
   });
 
   it('counts open check-ins', async () => {
