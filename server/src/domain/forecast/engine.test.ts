@@ -147,6 +147,25 @@ describe('frozen windows', () => {
   });
 });
 
+describe('strong wind', () => {
+  it.each([
+    [47, false],
+    [48, true],
+  ])('with a gust of %i kt in the only window gives isUnsafe=%s', (gustKt, expected) => {
+    const { overview } = computeFirstDay([24, 24, { windKt: 32, gustKt }]);
+
+    expect(overview.isUnsafe).toBe(expected);
+  });
+
+  it('lowers the grade of a window whose highest gust is just below the unsafe limit', () => {
+    const steadyHour = { windKt: 24, gustKt: 28 };
+
+    const { windows } = computeFirstDay([steadyHour, steadyHour, { windKt: 32, gustKt: 47 }]);
+
+    expect(windows[0].grade).toBe('good');
+  });
+});
+
 describe('tide fit', () => {
   const station = { meanSeaLevelM: 2, constituents: [{ name: 'M2', amplitude: 1, phase: 0 }] };
 

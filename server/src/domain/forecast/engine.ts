@@ -37,6 +37,7 @@ export interface DayWindow extends GradedWindow {
 export interface DayOverview {
   date: string;
   bestGrade: Grade | null;
+  isUnsafe: boolean;
   noWindowReason: ExclusionReason | null;
   peakWindKt: number | null;
   maxTempC: number | null;
@@ -112,6 +113,7 @@ export function gradeDay(day: WeatherDay, context: GradingContext): GradedDay {
   const overview = {
     date: day.date,
     bestGrade: bestWindow?.grade ?? null,
+    isUnsafe: bestWindow?.isSafe === false,
     noWindowReason: bestWindow ? null : getNoWindowReason(day.hours, context.sport),
     peakWindKt: findMaximum(daylightHours.map(({ adjWindKt }) => adjWindKt)),
     maxTempC: findMaximum(day.hours.map(({ tempC }) => tempC)),

@@ -52,6 +52,14 @@ function computeSteadiness(gustFactor: number): number {
   ]);
 }
 
+/** Lowers the score before a gust reaches the limit that caps it. */
+function computeGustMargin(maxGustKt: number, { unsafeGustKt }: SportProfile): number {
+  return interpolateLinearly(maxGustKt, [
+    [unsafeGustKt - 10, 1],
+    [unsafeGustKt, 0.5],
+  ]);
+}
+
 /** A lake has no shore break and a shore on every side, so every direction suits it. */
 function computeDirectionSuitability(dirDeg: number | null, site: ForecastSite): number {
   if (dirDeg === null || site.waterType === 'lake') return 1;
@@ -82,9 +90,12 @@ export function convertScoreToGrade(score: number): Grade {
 export function scoreWindow(hours: readonly ForecastHour[], context: ScoringContext): WindowScore {
   const meanAdjWindKt = meanBy(hours, ({ adjWindKt }) => adjWindKt);
   const gustFactor = meanBy(hours, ({ gustKt, windKt }) => gustKt / windKt);
+  const maxGustKt = Math.max(...hours.map(({ gustKt }) => gustKt));
+  const profile = SPORT_PROFILES[context.sport];
   const quality =
-    computeStrength(meanAdjWindKt, SPORT_PROFILES[context.sport]) *
+    computeStrength(meanAdjWindKt, profile) *
     computeSteadiness(gustFactor) *
+    computeGustMargin(maxGustKt, profile) *
     meanBy(hours, ({ dirDeg }) => computeDirectionSuitability(dirDeg, context.site));
 
   const isSafe = !hours.some((hour) => isHourUnsafe(hour, context));

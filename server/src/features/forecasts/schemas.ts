@@ -72,6 +72,7 @@ export const forecastDaySchema = z
   .object({
     date: localDateSchema,
     bestGrade: allowNull(gradeSchema),
+    isUnsafe: z.boolean().meta({ description: 'The day has windows, and none is safe.' }),
     noWindowReason: allowNull(exclusionReasonSchema),
     peakWindKt: z.number().nullable().meta({ description: 'Highest adjWindKt in daylight.' }),
     maxTempC: z.number().nullable(),
