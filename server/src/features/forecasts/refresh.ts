@@ -1,4 +1,4 @@
-import { chunk, Semaphore } from 'es-toolkit';
+import { chunk, Mutex } from 'es-toolkit';
 import pMap from 'p-map';
 
 import { runInTransaction } from '../../db/transaction.ts';
@@ -29,8 +29,6 @@ type RefreshDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger' | 
 const BATCH_SIZE = 5;
 /** Batches wait for the weather server while others are stored. */
 const BATCH_CONCURRENCY = 4;
-/** Each query of an API request waits for one computing step of every spot that is being stored. */
-const STORE_CONCURRENCY = 2;
 
 async function storeRefresh(
   { database, clock, weather: { source } }: RefreshDependencies,
@@ -61,7 +59,7 @@ async function storeRefresh(
 async function refreshBatch(
   dependencies: RefreshDependencies,
   spots: readonly Spot[],
-  storeSemaphore: Semaphore,
+  storeMutex: Mutex,
   signal?: AbortSignal,
 ): Promise<void> {
   const { database, clock, logger, weather } = dependencies;
@@ -83,14 +81,14 @@ async function refreshBatch(
   }
 
   for (const [index, spot] of spots.entries()) {
-    await storeSemaphore.acquire();
+    await storeMutex.acquire();
     try {
       if (signal?.aborted) return;
       await storeRefresh(dependencies, spot, { fetchedAtMs, hours: series[index] ?? [] });
     } catch (error) {
       await handleFailure(error, [spot]);
     } finally {
-      storeSemaphore.release();
+      storeMutex.release();
     }
   }
 }
@@ -104,11 +102,12 @@ export async function refreshSpots(
   spots: readonly Spot[],
   signal?: AbortSignal,
 ): Promise<void> {
-  const storeSemaphore = new Semaphore(STORE_CONCURRENCY);
+  // Each query of an API request waits for a computing step of every spot that is being stored.
+  const storeMutex = new Mutex();
   await pMap(
     chunk(spots, BATCH_SIZE),
     async (batch) => {
-      if (!signal?.aborted) await refreshBatch(dependencies, batch, storeSemaphore, signal);
+      if (!signal?.aborted) await refreshBatch(dependencies, batch, storeMutex, signal);
     },
     { concurrency: BATCH_CONCURRENCY },
   );
