@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
 import { SettingsThemeProvider } from '@/components/app/settings-theme-provider';
@@ -37,6 +37,13 @@ afterEach(async () => {
   await Promise.all(runningServers.splice(0).map((server) => server.close()));
 });
 
+/** The `overrides` option of `renderRouter` would treat +native-intent.ts as a screen. */
+function loadRouteModules() {
+  const context = getMockContext('src/app');
+  const getRouteName = (filePath: string) => filePath.replace(/^\.\/|\.tsx?$/g, '');
+  return Object.fromEntries(context.keys().map((key) => [getRouteName(key), context(key)]));
+}
+
 function buildServices(apiBaseUrl: string, token?: string): AppServices {
   const serverAccess = { apiBaseUrl, tokenStorage: createMemoryTokenStorage(token) };
   return {
@@ -66,7 +73,7 @@ export async function installApp({ settings, login, services, routes = {} }: Ins
   async function launchApp(route = '/') {
     view?.unmount();
     view = renderRouter(
-      { appDir: 'src/app', overrides: routes },
+      { ...loadRouteModules(), ...routes },
       {
         initialUrl: route,
         wrapper: ({ children }) => (

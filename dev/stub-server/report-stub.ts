@@ -1,7 +1,8 @@
 import { getEpochMs, HOUR_MS } from '@/domain/time';
 import type { ApiSchemas } from '@/services/api/api-client';
 
-import { type CoreState, requireSpot, requireUser, StubError } from './core';
+import type { ChatState } from './chat-stub';
+import { requireSpot, requireUser, StubError, type CoreState } from './core';
 import type { FeatureStub } from './handlers';
 
 export interface ReportState {
@@ -9,14 +10,19 @@ export interface ReportState {
   readonly reports: ApiSchemas['WindReport'][];
 }
 
-export function createReportStub(core: CoreState): FeatureStub<ReportState> {
+export function createReportStub(
+  core: CoreState,
+  { blockedUsers }: ChatState,
+): FeatureStub<ReportState> {
   const reports: ReportState['reports'] = [];
 
   return {
     state: { reports },
     handlers: {
       listReports({ params, query }) {
-        const spotReports = reports.filter(({ spotId }) => spotId === params.id);
+        const spotReports = reports.filter(
+          ({ spotId, author }) => spotId === params.id && !blockedUsers.has(author?.id ?? ''),
+        );
         const startIndex = spotReports.findIndex(({ id }) => id === query.before) + 1;
         const endIndex = startIndex + Number(query.limit ?? Infinity);
         return {

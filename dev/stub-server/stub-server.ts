@@ -6,7 +6,7 @@ import { createAlertStub, type AlertState } from './alert-stub';
 import { createBillingStub, type BillingState } from './billing-stub';
 import { createChatStub, type ChatState } from './chat-stub';
 import { createCheckInStub, type CheckInState } from './check-in-stub';
-import { type CoreState, createCoreState } from './core';
+import { createCoreState, type CoreState } from './core';
 import { createDetailStub, type DetailState } from './detail-stub';
 import { createEventStub, type EventState } from './event-stub';
 import { createFollowStub, type FollowState } from './follow-stub';
@@ -45,7 +45,7 @@ export async function startStubServer({ port = 0, host = '127.0.0.1' } = {}): Pr
   const follows = createFollowStub(core, forecasts.state, checkIns.state.countCheckIns);
   const accounts = createAccountStub(core, follows.state);
   const chat = createChatStub(core, events.state);
-  const reports = createReportStub(core);
+  const reports = createReportStub(core, chat.state);
   const ratings = createRatingStub(core, forecasts.state);
   const alerts = createAlertStub(core, follows.state);
   const billing = createBillingStub(core);

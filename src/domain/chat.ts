@@ -36,7 +36,7 @@ export interface Chat {
   removedMessageIds: string[];
 }
 
-interface MessagePage {
+export interface MessagePage {
   messages: ChatMessage[];
   hasOlder: boolean;
   revision: number;
@@ -76,4 +76,11 @@ export function addOlderPage(chat: Chat, cursor: number, page: MessagePage): Cha
   if (cursor !== chat.olderPageCursor) return chat;
   const { messages, olderPageCursor } = createChat(page);
   return { ...applyChanges(chat, { messages, revision: chat.revision }), olderPageCursor };
+}
+
+/** Takes the authors of the loaded messages from `currentMessages`, and adds no message. */
+export function updateAuthors(chat: Chat, currentMessages: ChatMessage[]): Chat {
+  const messagesById = new Map(currentMessages.map((message) => [message.id, message]));
+  const messages = chat.messages.map((message) => messagesById.get(message.id) ?? message);
+  return { ...chat, messages };
 }

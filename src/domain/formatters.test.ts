@@ -31,8 +31,12 @@ describe('units', () => {
     expect(buildFormatters({ windUnit: 'bft' }).formatWindRange(17, 21)).toBe('5 Bft');
   });
 
-  it('shows no negative zero', () => {
+  it('shows no negative zero for a temperature', () => {
     expect(buildFormatters().formatTemp(-0.2)).toBe('0 °C');
+  });
+
+  it('shows no negative zero for a decimal', () => {
+    expect(buildFormatters().formatDecimal(-0.04)).toBe('0');
   });
 });
 

@@ -77,6 +77,11 @@ const RELATIVE_DAY_KEYS = new Map([
   [1, 'common.tomorrow' as const],
 ]);
 
+/** "16–21", or "5" when both texts are equal. */
+export function joinRange(minText: string, maxText: string): string {
+  return minText === maxText ? minText : `${minText}–${maxText}`;
+}
+
 export function createFormatters(options: FormatterOptions): Formatters {
   const { t, languageTag, is24Hour, deviceTimeZone, windUnit, tempUnit, nowMs } = options;
   const windUnitLabel = t(`common.windUnits.${windUnit}`);
@@ -86,9 +91,13 @@ export function createFormatters(options: FormatterOptions): Formatters {
   }
 
   function formatWindRange(minKt: number, maxKt: number): string {
-    const minText = formatWindValue(minKt);
-    const maxText = formatWindValue(maxKt);
-    return `${minText === maxText ? minText : `${minText}–${maxText}`} ${windUnitLabel}`;
+    return `${joinRange(formatWindValue(minKt), formatWindValue(maxKt))} ${windUnitLabel}`;
+  }
+
+  function formatDecimal(value: number, maximumFractionDigits = 1): string {
+    // Intl keeps the sign of a negative value that rounds to zero.
+    const isZero = Number(value.toFixed(maximumFractionDigits)) === 0;
+    return getNumberFormat(languageTag, { maximumFractionDigits }).format(isZero ? 0 : value);
   }
 
   function formatTempValue(tempC: number): string {
@@ -129,8 +138,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatWindRange,
     formatTemp: (tempC) => `${formatTempValue(tempC)} ${t(`common.tempUnits.${tempUnit}`)}`,
     formatShortTemp: (tempC) => `${formatTempValue(tempC)}°`,
-    formatDecimal: (value, maximumFractionDigits = 1) =>
-      getNumberFormat(languageTag, { maximumFractionDigits }).format(value),
+    formatDecimal,
     formatDirection: (directionDeg) => t(`common.compass.${getCompassPoint(directionDeg)}`),
     formatTimeOfDay: (instant, timeZone) =>
       formatClockTime(instant, { timeZone, is24Hour, hasMinutes: true }),

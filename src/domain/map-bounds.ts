@@ -69,3 +69,16 @@ export function getEnclosingBounds(positions: Position[]): MapBounds | null {
     Math.max(getLongitudeSpanDeg(bounds) * FITTED_SPAN_FACTOR, MIN_FITTED_SPAN_DEG),
   );
 }
+
+export function findNearestPosition<Candidate extends Position>(
+  candidates: Candidate[],
+  position: Position,
+  maxDistanceKm = Infinity,
+): Candidate | undefined {
+  const longitudeScale = Math.cos((position.lat * Math.PI) / 180);
+  const getDistanceKm = ({ lat, lon }: Position): number =>
+    KM_PER_LATITUDE_DEG * Math.hypot(lat - position.lat, (lon - position.lon) * longitudeScale);
+  return candidates
+    .filter((candidate) => getDistanceKm(candidate) <= maxDistanceKm)
+    .sort((a, b) => getDistanceKm(a) - getDistanceKm(b))[0];
+}

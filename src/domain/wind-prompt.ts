@@ -1,4 +1,4 @@
-import { convertKmToLatitudeDeg, type Position } from './map-bounds';
+import { findNearestPosition, type Position } from './map-bounds';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 /** A prompt that stayed open could be answered once the wind arrives, which would bias it. */
@@ -35,10 +35,5 @@ export function findNearbySpot<Spot extends Position>(
   spots: Spot[],
   position: Position,
 ): Spot | undefined {
-  const longitudeScale = Math.cos((position.lat * Math.PI) / 180);
-  const getDistanceDeg = ({ lat, lon }: Position): number =>
-    Math.hypot(lat - position.lat, (lon - position.lon) * longitudeScale);
-  return spots
-    .filter((spot) => getDistanceDeg(spot) <= convertKmToLatitudeDeg(NEARBY_RADIUS_KM))
-    .sort((a, b) => getDistanceDeg(a) - getDistanceDeg(b))[0];
+  return findNearestPosition(spots, position, NEARBY_RADIUS_KM);
 }

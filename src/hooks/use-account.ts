@@ -1,13 +1,17 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/services/api/api-client';
-import { saveUserProfile, sessionStore } from '@/services/session-store';
+import { clearDrafts } from '@/services/draft-stores';
+import { clearLocalData } from '@/services/local-data';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
+import { deleteSession } from '@/services/session-store';
 
 import { useApi } from './use-api';
-import { useClearLocalData } from './use-clear-local-data';
+import { useAppServices } from './use-app-services';
 import { useErrorToast } from './use-error-toast';
-import { PROFILE_QUERY_KEY } from './use-profile-sync';
+import { cacheProfileChanges } from './use-profile-sync';
 import { useSession } from './use-session';
+import { DETAILS_QUERY_KEY } from './use-spot-details';
 
 export function useDisplayNameMutation(): UseMutationResult<void, Error, string> {
   const api = useApi();
@@ -18,19 +22,17 @@ export function useDisplayNameMutation(): UseMutationResult<void, Error, string>
       const { id, displayName } = await unwrapResponse(
         api.PATCH('/me', { body: { displayName: name } }),
       );
-      // A sync that is still running would restore the previous name.
-      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-      const { session } = sessionStore.getState();
-      if (session?.user.id === id) await saveUserProfile({ ...session.user, displayName });
+      await cacheProfileChanges(queryClient, id, { displayName });
     },
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY }),
+    onSuccess: () => void resynchronizeQueries(queryClient, DETAILS_QUERY_KEY),
   });
 }
 
 /** Erases the token at once, also offline. A session that could not be revoked expires unused. */
 export function useSignOut(): () => void {
   const api = useApi();
-  const { token, endSession } = useSession();
+  const { tokenStorage } = useAppServices();
+  const { token } = useSession();
   const showErrorToast = useErrorToast();
   const { mutate: revokeToken } = useMutation({
     mutationFn: (revokedToken: string) =>
@@ -41,19 +43,21 @@ export function useSignOut(): () => void {
 
   return () => {
     if (token) revokeToken(token);
-    endSession().catch(showErrorToast);
+    deleteSession(tokenStorage).catch(showErrorToast);
+    clearDrafts();
   };
 }
 
 /** Clears the device only after the server has confirmed: a retry needs the token and device id. */
 export function useDataDeletion(onDeleted: () => void): UseMutationResult<void, Error, void> {
   const api = useApi();
-  const clearLocalData = useClearLocalData();
+  const queryClient = useQueryClient();
+  const { tokenStorage } = useAppServices();
 
   return useMutation({
     async mutationFn() {
       await unwrapResponse(api.DELETE('/me'));
-      await clearLocalData();
+      await clearLocalData(tokenStorage, queryClient);
     },
     onSuccess: onDeleted,
   });

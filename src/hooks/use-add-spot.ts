@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
 import { useApi } from './use-api';
 import { FOLLOWS_QUERY_KEY } from './use-follows';
@@ -22,10 +23,10 @@ export function useAddSpot(): UseMutationResult<ApiSchemas['Spot'], Error, strin
       unwrapResponse(api.POST('/spots/{id}/activation', { params: { path: { id } } })),
     onSuccess: (spot) => {
       queryClient.setQueryData(getSpotQueryKey(spot.id), spot);
-      void queryClient.invalidateQueries({ queryKey: SPOT_SEARCH_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: FOLLOWS_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: RECOMMENDATIONS_QUERY_KEY });
-      return queryClient.invalidateQueries({ queryKey: getForecastQueryKey(spot.id) });
+      void resynchronizeQueries(queryClient, SPOT_SEARCH_QUERY_KEY);
+      void resynchronizeQueries(queryClient, FOLLOWS_QUERY_KEY);
+      void resynchronizeQueries(queryClient, RECOMMENDATIONS_QUERY_KEY);
+      return resynchronizeQueries(queryClient, getForecastQueryKey(spot.id));
     },
   });
 }

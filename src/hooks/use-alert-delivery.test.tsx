@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import Constants, { ExecutionEnvironment } from 'expo-constants';
 
 import { buildAlert } from '../../dev/stub-server/alert-stub';
 import { STUB_SPOTS } from '../../dev/stub-server/spots';
@@ -7,9 +6,6 @@ import { installAlertApp } from '../../test/alert-app';
 import { pressButton } from '../../test/press-button';
 
 const ALERT_ROUTE = `/spot/${STUB_SPOTS.torbole.id}?date=2027-07-16`;
-
-// expo-linking parses a URL by the kind of build, which the Jest preset leaves undefined.
-Constants.executionEnvironment = ExecutionEnvironment.Bare;
 
 /** Resolves when the app has shown the alert that was due at its launch. */
 async function launchWithDueAlert() {

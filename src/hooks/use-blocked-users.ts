@@ -1,8 +1,8 @@
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -13,9 +13,10 @@ import { CACHE_POLICIES } from '@/services/query/cache-policies';
 import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
 import { useApi } from './use-api';
+import { REPORTS_QUERY_KEY } from './use-reports';
 import { useSession } from './use-session';
 
-const BLOCKED_USERS_QUERY_KEY = ['blockedUsers'];
+const BLOCKED_USERS_QUERY_KEY = ['blocked-users'];
 
 interface BlockChange {
   userId: string;
@@ -49,6 +50,7 @@ export function useBlockMutation(): UseMutationResult<void, Error, BlockChange> 
     async onSuccess(_result, { isBlocked }) {
       // The cached pages lack that user's messages, and a catch-up only adds newer ones.
       if (!isBlocked) void queryClient.resetQueries({ queryKey: CHAT_QUERY_KEY });
+      void resynchronizeQueries(queryClient, REPORTS_QUERY_KEY);
       await resynchronizeQueries(queryClient, BLOCKED_USERS_QUERY_KEY);
     },
   });

@@ -1,20 +1,27 @@
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import type { Chat } from '@/domain/chat';
+import { MINUTE_MS } from '@/domain/time';
 import { createChatCache } from '@/services/chat/chat-cache';
 import { CACHE_POLICIES } from '@/services/query/cache-policies';
 
 import { useApi } from './use-api';
 import { useServerEvents, useSpotSubscription } from './use-server-events';
 
+const AUTHOR_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
+
 export function useChat(spotId: string): UseQueryResult<Chat> {
-  const { queryKey, fetchChat, storeChange } = createChatCache(useApi(), useQueryClient(), spotId);
+  const { queryKey, fetchChat, refreshAuthors, storeChange } = createChatCache(
+    useApi(),
+    useQueryClient(),
+    spotId,
+  );
 
   useSpotSubscription({ channel: 'chat', spotIds: [spotId] }, queryKey);
   useServerEvents((event) => {
@@ -23,6 +30,15 @@ export function useChat(spotId: string): UseQueryResult<Chat> {
     } else if (event.type === 'messageRemoved' && event.spotId === spotId) {
       void storeChange({ revision: event.revision, removedMessageIds: [event.messageId] });
     }
+  });
+
+  useQuery({
+    queryKey: ['chat-authors', spotId],
+    async queryFn({ signal }) {
+      await refreshAuthors(signal);
+      return null;
+    },
+    refetchInterval: AUTHOR_REFRESH_INTERVAL_MS,
   });
 
   return useQuery({

@@ -1,13 +1,14 @@
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseMutationResult,
 } from '@tanstack/react-query';
 
 import { getEpochMs } from '@/domain/time';
-import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 import { CACHE_POLICIES } from '@/services/query/cache-policies';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
 import { useApi } from './use-api';
 import { FOLLOWS_QUERY_KEY } from './use-follows';
@@ -18,7 +19,7 @@ import { useSession } from './use-session';
 export type CheckIn = ApiSchemas['CheckIn'];
 type CheckInRequest = Pick<CheckIn, 'spotId' | 'sport'>;
 
-const CHECK_IN_QUERY_KEY = ['checkIn'];
+const CHECK_IN_QUERY_KEY = ['check-in'];
 
 /** The user's check-in at any spot. Null for a guest, while it loads and once it has expired. */
 export function useCurrentCheckIn(): CheckIn | null {
@@ -54,10 +55,10 @@ export function useCheckInMutation(): UseMutationResult<
       // Right after sign-in the first fetch is still running and would overwrite the result.
       await queryClient.cancelQueries({ queryKey: CHECK_IN_QUERY_KEY });
       queryClient.setQueryData(CHECK_IN_QUERY_KEY, { checkIn });
-      void queryClient.invalidateQueries({ queryKey: OCCUPANCY_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: FOLLOWS_QUERY_KEY });
+      void resynchronizeQueries(queryClient, OCCUPANCY_QUERY_KEY);
+      void resynchronizeQueries(queryClient, FOLLOWS_QUERY_KEY);
     },
     // The server may have applied a request whose response was lost.
-    onError: () => void queryClient.invalidateQueries({ queryKey: CHECK_IN_QUERY_KEY }),
+    onError: () => void resynchronizeQueries(queryClient, CHECK_IN_QUERY_KEY),
   });
 }

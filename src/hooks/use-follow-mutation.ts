@@ -1,6 +1,7 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { unwrapResponse } from '@/services/api/api-client';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
 import { useApi } from './use-api';
 import { FOLLOWS_QUERY_KEY } from './use-follows';
@@ -21,6 +22,6 @@ export function useFollowMutation(): UseMutationResult<void, Error, FollowChange
       if (isFollowing) await unwrapResponse(api.PUT('/follows/{spotId}', { params, body: {} }));
       else await unwrapResponse(api.DELETE('/follows/{spotId}', { params }));
     },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: FOLLOWS_QUERY_KEY }),
+    onSuccess: () => resynchronizeQueries(queryClient, FOLLOWS_QUERY_KEY),
   });
 }

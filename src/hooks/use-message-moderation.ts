@@ -1,12 +1,12 @@
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
+  type UseMutationResult,
 } from '@tanstack/react-query';
 
 import type { ModerationAction } from '@/domain/message-actions';
-import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 import { CHAT_QUERY_KEY } from '@/services/chat/chat-cache';
 import { CACHE_POLICIES } from '@/services/query/cache-policies';
 import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
@@ -22,7 +22,7 @@ interface ModerationRequest {
   messageId: string;
 }
 
-const FLAGGED_MESSAGES_QUERY_KEY = ['flaggedMessages'];
+const FLAGGED_MESSAGES_QUERY_KEY = ['flagged-messages'];
 
 /** The messages that await review, most flagged first. Empty unless the user is a moderator. */
 export function useFlaggedMessages(spotId: string): FlaggedMessage[] {

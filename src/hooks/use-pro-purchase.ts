@@ -1,8 +1,8 @@
 import {
-  type QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -13,19 +13,19 @@ import type { BillingStatus } from '@/services/pro-billing';
 import {
   fetchBillingStatus,
   isPurchaseProblem,
-  type PurchaseOutcome,
   purchasePro,
-  type PurchaseServices,
   recoverPurchase,
   restorePro,
+  type PurchaseOutcome,
+  type PurchaseServices,
 } from '@/services/pro-purchase';
-import { saveUserProfile, sessionStore } from '@/services/session-store';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
 import { useApi } from './use-api';
 import { useAppServices } from './use-app-services';
 import { useErrorToast } from './use-error-toast';
 import { FOLLOWS_QUERY_KEY } from './use-follows';
-import { PROFILE_QUERY_KEY } from './use-profile-sync';
+import { cacheProfileChanges } from './use-profile-sync';
 import { useRequireSignIn } from './use-require-sign-in';
 import { useSession } from './use-session';
 import { useToast } from './use-toast';
@@ -55,12 +55,8 @@ function isStoreActionRunning(queryClient: QueryClient): boolean {
 }
 
 async function applyProPlan(queryClient: QueryClient, userId: string): Promise<void> {
-  // A sync that is still running would restore the free plan.
-  await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-  const { session } = sessionStore.getState();
-  if (session?.user.id === userId) await saveUserProfile({ ...session.user, isPro: true });
-  void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
-  void queryClient.invalidateQueries({ queryKey: FOLLOWS_QUERY_KEY });
+  await cacheProfileChanges(queryClient, userId, { isPro: true });
+  void resynchronizeQueries(queryClient, FOLLOWS_QUERY_KEY);
 }
 
 export function useBillingStatus(): UseQueryResult<BillingStatus> {

@@ -1,15 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { findUnsentSettings, syncProfile } from '@/services/profile-sync';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
+import { saveUserProfile, sessionStore, type UserProfile } from '@/services/session-store';
 
 import { useApi } from './use-api';
 import { useAppLocale } from './use-app-locale';
 import { useSession } from './use-session';
 import { useSettings } from './use-settings';
 
-/** Invalidate it after a call that changes the profile; `useSession` then returns the new one. */
-export const PROFILE_QUERY_KEY = ['profile'];
+const PROFILE_QUERY_KEY = ['profile'];
+
+/** Stores `changes` that the server has confirmed, unless `userId` has signed out since. */
+export async function cacheProfileChanges(
+  queryClient: QueryClient,
+  userId: string,
+  changes: Partial<UserProfile>,
+): Promise<void> {
+  // A sync that is still running would restore the previous values.
+  await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+  const { session } = sessionStore.getState();
+  if (session?.user.id === userId) await saveUserProfile({ ...session.user, ...changes });
+  void resynchronizeQueries(queryClient, PROFILE_QUERY_KEY);
+}
 
 /** Syncs at launch, after a settings change, on reconnect and on return to the foreground. */
 export function useProfileSync(): void {

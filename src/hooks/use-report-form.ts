@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { parseReportDraft, type ReportDraft, type ReportErrors } from '@/domain/report-input';
-import { noteDraftStore, saveNoteDraft } from '@/services/reports/note-draft-store';
+import { deleteDraft, noteDraftStore, saveDraft } from '@/services/draft-stores';
 
 import { createReport, useEnqueueMutation } from './use-report-queue';
 import { useRequireSignIn } from './use-require-sign-in';
@@ -45,7 +45,7 @@ export function useReportForm(spotId: string): ReportFormState {
   function resetForm(): void {
     setFields({ windText: '' });
     setAreErrorsVisible(false);
-    saveNoteDraft(spotId, undefined);
+    deleteDraft(noteDraftStore, spotId);
   }
 
   function submitDraft(submittedDraft: ReportDraft): void {
@@ -72,7 +72,7 @@ export function useReportForm(spotId: string): ReportFormState {
       setFields((previousFields) => ({ ...previousFields, unit, ...changes }));
     },
     updateNote(text) {
-      saveNoteDraft(spotId, text);
+      saveDraft(noteDraftStore, spotId, text);
     },
     submitReport() {
       submitDraft(draft);

@@ -1,12 +1,12 @@
 import {
+  useInfiniteQuery,
   type InfiniteData,
   type QueryClient,
   type QueryKey,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 import { CACHE_POLICIES } from '@/services/query/cache-policies';
 import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
@@ -17,10 +17,12 @@ import { getForecastQueryKey } from './use-spot-forecast';
 export type WindReport = ApiSchemas['WindReport'];
 export type ReportsQuery = UseInfiniteQueryResult<WindReport[]>;
 
+export const REPORTS_QUERY_KEY = ['reports'];
+
 const PAGE_SIZE = 10;
 
 function getReportsQueryKey(spotId: string): QueryKey {
-  return ['reports', spotId];
+  return [...REPORTS_QUERY_KEY, spotId];
 }
 
 /** `data` holds the reports of all loaded pages, newest first. */
@@ -53,6 +55,6 @@ export function cacheSentReport(queryClient: QueryClient, report: WindReport): v
     return { ...data, pages };
   });
   void resynchronizeQueries(queryClient, queryKey);
-  void queryClient.invalidateQueries({ queryKey: getSpotQueryKey(report.spotId) });
-  void queryClient.invalidateQueries({ queryKey: getForecastQueryKey(report.spotId) });
+  void resynchronizeQueries(queryClient, getSpotQueryKey(report.spotId));
+  void resynchronizeQueries(queryClient, getForecastQueryKey(report.spotId));
 }

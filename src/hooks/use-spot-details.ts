@@ -13,6 +13,7 @@ import type { DetailField, DetailValue } from '@/domain/spot-details';
 import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 import { hasErrorCode } from '@/services/api/api-error';
 import { CACHE_POLICIES } from '@/services/query/cache-policies';
+import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
 import { useApi } from './use-api';
 import { FOLLOWS_QUERY_KEY } from './use-follows';
@@ -34,9 +35,11 @@ type RevisionMutation<Change> = UseMutationResult<
   Change & { baseRevision: number }
 >;
 
+export const DETAILS_QUERY_KEY = ['spot-details'];
+
 /** Matches the spot's current details and their histories. */
 function getDetailsQueryKey(spotId: string): QueryKey {
-  return ['spot-details', spotId];
+  return [...DETAILS_QUERY_KEY, spotId];
 }
 
 export function isConflictError(error: unknown): boolean {
@@ -78,18 +81,17 @@ function useRevisionMutation<Change>(
   sendChange: (body: Change & { baseRevision: number }) => Promise<SpotDetail>,
 ): RevisionMutation<Change> {
   const queryClient = useQueryClient();
-  const reloadQueries = (queryKey: QueryKey): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey });
 
   return useMutation({
     mutationFn: sendChange,
     async onSettled(detail, error) {
       if (detail?.field === 'tide') {
-        void reloadQueries(getForecastQueryKey(spotId));
-        void reloadQueries(RECOMMENDATIONS_QUERY_KEY);
-        void reloadQueries(FOLLOWS_QUERY_KEY);
+        void resynchronizeQueries(queryClient, getForecastQueryKey(spotId));
+        void resynchronizeQueries(queryClient, RECOMMENDATIONS_QUERY_KEY);
+        void resynchronizeQueries(queryClient, FOLLOWS_QUERY_KEY);
       }
-      if (detail || isConflictError(error)) await reloadQueries(getDetailsQueryKey(spotId));
+      if (detail || isConflictError(error))
+        await resynchronizeQueries(queryClient, getDetailsQueryKey(spotId));
     },
   });
 }

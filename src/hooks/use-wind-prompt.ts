@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { Position } from '@/domain/map-bounds';
 import { MINUTE_MS } from '@/domain/time';
 import { findNearbySpot, openPrompt } from '@/domain/wind-prompt';
-import { readPositionWithoutDialog } from '@/services/passive-location';
+import { readPositionWithoutDialog } from '@/services/location';
 import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-stores';
 
 import { useCurrentCheckIn } from './use-check-in';

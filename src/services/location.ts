@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 
+import type { Position } from '@/domain/map-bounds';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
@@ -36,16 +37,29 @@ function readFreshPosition(): Promise<Location.LocationObject> {
   });
 }
 
+/** To about 1 km, so that the server never receives an exact position. */
+function roundPosition({ coords }: Location.LocationObject): Position {
+  const roundCoordinate = (angleDeg: number): number => Math.round(angleDeg * 100) / 100;
+  return { lat: roundCoordinate(coords.latitude), lon: roundCoordinate(coords.longitude) };
+}
+
 /** Prompts for the permission if necessary and returns an approximate position. Never rejects. */
 export async function requestPosition(): Promise<PositionResult> {
   try {
     const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
     if (!granted) return { status: 'denied', canAskAgain };
-    const { coords } =
+    const location =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
       (await readFreshPosition());
-    return { status: 'granted', lat: coords.latitude, lon: coords.longitude };
+    return { status: 'granted', ...roundPosition(location) };
   } catch {
     return { status: 'unavailable' };
   }
+}
+
+/** Returns null without the permission. Unlike `requestPosition`, it never opens a dialog. */
+export async function readPositionWithoutDialog(): Promise<Position | null> {
+  if (!(await hasLocationPermission())) return null;
+  const options = { accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false };
+  return roundPosition(await Location.getCurrentPositionAsync(options));
 }

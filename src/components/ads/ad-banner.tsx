@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { openPaywall } from '@/components/billing/open-paywall';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { OPACITIES, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAd } from '@/hooks/use-ad';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import { useTheme } from '@/hooks/use-theme';
+import { openPaywall } from '@/services/navigation';
 
 import { ReportAdButton } from './report-ad-button';
 

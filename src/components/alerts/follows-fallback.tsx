@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
 import { getErrorText } from '@/services/error-text';
+import { openSearch } from '@/services/navigation';
 
 /** Stands in for the spot rows when there are none: empty, failed or loading. */
 export function FollowsFallback({ query }: { query: UseQueryResult }): ReactNode {
@@ -23,9 +23,7 @@ export function FollowsFallback({ query }: { query: UseQueryResult }): ReactNode
         titleVariant="strong"
         subtitle={t('alerts.noFollows.subtitle')}
         leading={<IconCircle icon={Heart} />}
-        onPress={() => {
-          router.navigate('/search');
-        }}
+        onPress={openSearch}
       />
     );
   }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ui/list';
 import { Switch } from '@/components/ui/switch';
 import type { Grade } from '@/domain/grade';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openPaywall } from '@/services/navigation';
 
 interface SpotAlertRowProps {
   follow: ApiSchemas['Follow'];
@@ -26,9 +26,7 @@ export function SpotAlertRow({ follow, minGrade, onChange }: SpotAlertRowProps):
         title={spot.name}
         subtitle={t('alerts.locked')}
         trailing={<Icon icon={Lock} size={18} color="textSecondary" />}
-        onPress={() => {
-          router.push('/paywall');
-        }}
+        onPress={openPaywall}
       />
     );
   }

@@ -6,9 +6,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { goBack } from '@/services/navigation';
 import { QUERY_KEY_PREFIX, removeEntries } from '@/services/storage/key-value-storage';
 
 import { SettingsThemeProvider } from './settings-theme-provider';
@@ -17,7 +17,6 @@ import { SettingsThemeProvider } from './settings-theme-provider';
 export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const goBack = useGoBack();
 
   function handleRetry(): void {
     // A cached response may have caused the error, but offline the cache cannot be refilled.

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { SPOT_SCREEN_OPTIONS } from '@/components/spot/spot-stack';
 import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
 import { useSettings } from '@/hooks/use-settings';
 
@@ -8,10 +9,8 @@ import { AppEffects } from './app-effects';
 
 // Not a native modal, which on iOS would cover the toasts.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
-// From iOS 26 the back swipe starts anywhere by default, and would compete with chart scrubbing.
-const SPOT_OPTIONS = { fullScreenGestureEnabled: false };
 
-/** A route that is not listed here joins the stack with the default options. */
+/** A route that is not listed here, such as a legal page, also opens before onboarding. */
 export function RootStack(): ReactNode {
   const { isOnboarded } = useSettings();
   useHideSplashScreen();
@@ -21,7 +20,10 @@ export function RootStack(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="spot/[id]" options={SPOT_OPTIONS} />
+          <Stack.Screen name="spot" options={SPOT_SCREEN_OPTIONS} />
+          <Stack.Screen name="spot-detail/edit" />
+          <Stack.Screen name="spot-detail/history" />
+          <Stack.Screen name="blocked-users" />
           <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         </Stack.Protected>

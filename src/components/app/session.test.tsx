@@ -3,6 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from '@/components/ui/button';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 
+import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { memoryAsyncStorage } from '../../../test/memory-async-storage';
+import { pressButton } from '../../../test/press-button';
 import { installApp, renderApp } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 
@@ -57,4 +60,19 @@ it('opens sign-in at launch when the token is missing', async () => {
   await launchApp();
 
   expect(await screen.findByText('Sign in again')).toBeOnTheScreen();
+});
+
+it.each([
+  ['chat', 'store:chat-drafts', 'No messages yet'],
+  ['report', 'store:report-note-drafts', 'No reports yet'],
+])('shows no %s draft to the next user after sign-out', async (tab, storageKey, emptyText) => {
+  const spotId = STUB_SPOTS.torbole.id;
+  await memoryAsyncStorage.setItem(storageKey, JSON.stringify({ [spotId]: 'Private' }));
+  const { launchApp } = await renderApp({ route: '/settings', login: 'rider' });
+
+  await pressButton('Sign out');
+  await launchApp(`/spot/${spotId}/${tab}`);
+
+  await screen.findByText(emptyText);
+  expect(screen.queryByDisplayValue('Private')).not.toBeOnTheScreen();
 });

@@ -9,8 +9,7 @@ import { SIZES } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useSession } from '@/hooks/use-session';
 import { useSettings } from '@/hooks/use-settings';
-
-import { openPaywall } from './open-paywall';
+import { openPaywall } from '@/services/navigation';
 
 export function GetProCard(): ReactNode {
   const { t } = useTranslation();

@@ -7,15 +7,15 @@ import { SceneScreen } from '@/components/scene/scene-screen';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import type { SceneSpec } from '@/domain/scene';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useProPurchase } from '@/hooks/use-pro-purchase';
 import { useSession } from '@/hooks/use-session';
 import { useSettings } from '@/hooks/use-settings';
+import { goBack } from '@/services/navigation';
 
 import { OfferCard } from './offer-card';
-import { BLOCKING_PROBLEM_SCENES, isBlockingProblem, ProblemCard } from './problem-card';
 import { ProPlanCard } from './pro-plan-card';
+import { BLOCKING_PROBLEM_SCENES, isBlockingProblem, ProblemCard } from './problem-card';
 import { PurchaseControls } from './purchase-controls';
 
 interface PaywallContent {
@@ -31,7 +31,6 @@ export function PaywallScreen(): ReactNode {
   const { user } = useSession();
   const { sport } = useSettings();
   const isLargeText = useIsLargeText();
-  const goBack = useGoBack();
   const purchase = useProPurchase();
 
   function getContent(): PaywallContent {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list';
 import { useFollows } from '@/hooks/use-follows';
 import { useSession } from '@/hooks/use-session';
-
-import { openPaywall } from './open-paywall';
+import { openPaywall } from '@/services/navigation';
 
 export function PlanRow(): ReactNode {
   const { t } = useTranslation();

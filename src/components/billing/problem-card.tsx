@@ -7,8 +7,8 @@ import { TextLink } from '@/components/ui/text-link';
 import { CALM_SCENE, ERROR_SCENE } from '@/domain/scene';
 import { useSignOut } from '@/hooks/use-account';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useGoBack } from '@/hooks/use-go-back';
 import type { ProPurchase } from '@/hooks/use-pro-purchase';
+import { goBack } from '@/services/navigation';
 import type { PurchaseOutcome } from '@/services/pro-purchase';
 
 /** In these cases the store holds a purchase, so the paywall stops offering another one. */
@@ -32,7 +32,6 @@ interface ProblemCardProps {
 export function ProblemCard({ problem, purchase }: ProblemCardProps): ReactNode {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const goBack = useGoBack();
   const title = t(`billing.problems.${problem}.title`);
   useAnnouncement(title);
 

@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
-import { useGoBack } from '@/hooks/use-go-back';
-import { type ProPurchase, useBillingStatus } from '@/hooks/use-pro-purchase';
+import { useBillingStatus, type ProPurchase } from '@/hooks/use-pro-purchase';
 import { isNetworkError } from '@/services/api/api-error';
 import { getErrorText } from '@/services/error-text';
+import { goBack } from '@/services/navigation';
 import { isPurchaseProblem } from '@/services/pro-purchase';
 
 import { ProblemBanner } from './problem-banner';
@@ -54,7 +54,6 @@ function PurchaseAction({
   purchase: ProPurchase;
 }): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { data: status, error, refetch } = useBillingStatus();
 
   if (error && !status) {

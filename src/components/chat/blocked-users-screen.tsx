@@ -14,15 +14,14 @@ import { TextLink } from '@/components/ui/text-link';
 import type { ChatAuthor } from '@/domain/chat';
 import { useBlockedUsers, useBlockMutation } from '@/hooks/use-blocked-users';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useSession } from '@/hooks/use-session';
+import { goBack } from '@/services/navigation';
 
 import { getAuthorName } from './author-name';
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useSession();
-  const goBack = useGoBack();
   if (!user) return <Redirect href="/settings" />;
 
   return (

@@ -1,7 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { pressButton, pressTab } from '../../../test/press-button';
 import { installApp, setDeviceOnline } from '../../../test/render-app';
+import { buildQueuedReport } from '../../../test/report-builders';
 
 const spotId = STUB_SPOTS.torbole.id;
 const CHAT_ROUTE = `/spot/${spotId}/chat`;
@@ -19,8 +21,6 @@ async function openChat(login: 'rider' | 'moderator' = 'rider') {
   };
 }
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const enterDraft = (text: string) => userEvent.paste(screen.getByLabelText('Message'), text);
 const waitForTextRemoval = (text: string) =>
   waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
@@ -76,6 +76,16 @@ describe('sending', () => {
 });
 
 describe('reading', () => {
+  it("removes a deleted author's name from a loaded message", async () => {
+    const { message } = await openChat();
+    setDeviceOnline(false);
+    message.author = null;
+
+    setDeviceOnline(true);
+
+    expect(await screen.findByText('Former rider')).toBeOnTheScreen();
+  });
+
   it('catches up on messages and removals after being offline', async () => {
     const { state, message } = await openChat();
     setDeviceOnline(false);
@@ -134,6 +144,21 @@ describe('message actions', () => {
 
     await waitForTextRemoval('Flagged once');
     expect(screen.getByText('Ora is in')).toBeOnTheScreen();
+  });
+
+  it("removes a blocked user's reports from the Report tab", async () => {
+    const { state, message } = await openChat();
+    state.reports.push({ ...buildQueuedReport('a').report, spotId, author: message.author });
+    await pressTab('Report');
+    await screen.findByText('18 kt');
+    await pressTab('Chat');
+
+    await pressButton(/^Lena, Ora is in/);
+    await pressButton(/Block Lena/);
+    await waitForTextRemoval('Ora is in');
+    await pressTab('Report');
+
+    expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
   });
 
   it('unblocks a user from Settings', async () => {

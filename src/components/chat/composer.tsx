@@ -13,7 +13,7 @@ import { MAX_MESSAGE_LENGTH } from '@/domain/chat';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { useSendMessage } from '@/hooks/use-send-message';
-import { draftStore, saveDraft } from '@/services/chat/draft-store';
+import { chatDraftStore, deleteDraft, saveDraft } from '@/services/draft-stores';
 
 /** The draft stays editable while sending is unavailable. */
 export function Composer({ isSendingAvailable }: { isSendingAvailable: boolean }): ReactNode {
@@ -21,7 +21,7 @@ export function Composer({ isSendingAvailable }: { isSendingAvailable: boolean }
   const { id: spotId } = useCurrentSpot();
   const requireSignIn = useRequireSignIn();
   const sendMessage = useSendMessage();
-  const draft = useStore(draftStore, (drafts) => drafts[spotId] ?? '');
+  const draft = useStore(chatDraftStore, (drafts) => drafts[spotId] ?? '');
 
   const text = draft.trim();
   const excessLength = text.length - MAX_MESSAGE_LENGTH;
@@ -30,7 +30,7 @@ export function Composer({ isSendingAvailable }: { isSendingAvailable: boolean }
   function handleSend(): void {
     requireSignIn('chat', (user) => {
       sendMessage({ id: randomUUID(), spotId, userId: user.id, text });
-      saveDraft(spotId, '');
+      deleteDraft(chatDraftStore, spotId);
     });
   }
 
@@ -49,7 +49,7 @@ export function Composer({ isSendingAvailable }: { isSendingAvailable: boolean }
           placeholder={t('chat.composer.placeholder')}
           value={draft}
           onChangeText={(value) => {
-            saveDraft(spotId, value);
+            saveDraft(chatDraftStore, spotId, value);
           }}
           style={styles.input}
         />

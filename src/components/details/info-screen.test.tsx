@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { STUB_USERS } from '../../../dev/stub-server/core';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
@@ -148,4 +149,21 @@ it("adds a moderator's confirmed revert to the history", async () => {
   await pressButton('Restore version');
 
   expect(await screen.findByText('Restored by Mara, just now')).toBeOnTheScreen();
+});
+
+it("shows the editor's new name after a name change", async () => {
+  const { state, launchApp } = await installApp({ login: 'rider' });
+  const revision = state.addRevision(parking, STUB_USERS.rider, 'Free');
+  await launchApp(route);
+  await screen.findByText('Nina, just now');
+  act(() => router.dismissTo('/settings'));
+
+  await pressButton('Change name');
+  await typeText('Display name', 'Nina K.');
+  await pressButton('Save');
+  await screen.findByText('Nina K.');
+  revision.editedBy.displayName = 'Nina K.';
+  act(() => router.navigate(route));
+
+  expect(await screen.findByText('Nina K., just now')).toBeOnTheScreen();
 });

@@ -72,6 +72,15 @@ describe('listUpcomingDays', () => {
     expect(listDays({ windows })[0].featuredWindow.score).toBe(20);
   });
 
+  it('features a window with a usable tide before a better one without', () => {
+    const windows = [
+      buildWindow(9, 11, { score: 90, tideFit: 0 }),
+      buildWindow(13, 17, { score: 45, tideFit: 1 }),
+    ];
+
+    expect(listDays({ windows })[0].featuredWindow.score).toBe(45);
+  });
+
   it('features a remaining window before a better one that has ended', () => {
     const windows = [buildWindow(6, 8, { score: 90 }), buildWindow(13, 17, { score: 45 })];
 
@@ -93,9 +102,9 @@ describe('findSelectedDay', () => {
 });
 
 describe('findAlternativeWindow', () => {
-  it('skips an unsafe window', () => {
+  it.each([{ isSafe: false }, { tideFit: 0 }])('skips a window with %j', (overrides) => {
     const windows = [
-      buildWindow(13, 17, { date: '2027-07-11', isSafe: false }),
+      buildWindow(13, 17, { date: '2027-07-11', ...overrides }),
       buildWindow(13, 17, { date: '2027-07-12' }),
     ];
 

@@ -33,10 +33,20 @@ export function hasWindowEnded(window: SessionWindow, nowMs: number): boolean {
   return getEpochMs(window.end) <= nowMs;
 }
 
+/** The server promotes and alerts by the same rule. */
+export function isWindowRideable({ isSafe, tideFit }: SessionWindow): boolean {
+  return isSafe && tideFit !== 0;
+}
+
 function findFeaturedWindow(windows: SessionWindow[], nowMs: number): SessionWindow | undefined {
   const remainingWindows = windows.filter((window) => !hasWindowEnded(window, nowMs));
   const candidates = remainingWindows.length > 0 ? remainingWindows : [...windows];
-  return candidates.sort((a, b) => Number(b.isSafe) - Number(a.isSafe) || b.score - a.score)[0];
+  return candidates.sort(
+    (a, b) =>
+      Number(isWindowRideable(b)) - Number(isWindowRideable(a)) ||
+      Number(b.isSafe) - Number(a.isSafe) ||
+      b.score - a.score,
+  )[0];
 }
 
 /** Returns the days from today at the spot. A cached forecast can begin before today. */
@@ -88,7 +98,7 @@ export function findPeakSlot({ slots, featuredWindow }: DayForecast): HourSlot |
     .sort((a, b) => (b.hour?.adjWindKt ?? -1) - (a.hour?.adjWindKt ?? -1))[0];
 }
 
-/** The first safe window after `date`, or else the first before it that has not ended. */
+/** The first rideable window after `date`, or else the first before it that has not ended. */
 export function findAlternativeWindow(
   days: DayForecast[],
   date: string,
@@ -96,6 +106,6 @@ export function findAlternativeWindow(
 ): SessionWindow | undefined {
   const windows = days
     .flatMap(({ featuredWindow }) => featuredWindow ?? [])
-    .filter((window) => window.isSafe && !hasWindowEnded(window, nowMs));
+    .filter((window) => isWindowRideable(window) && !hasWindowEnded(window, nowMs));
   return windows.find((window) => window.date > date) ?? windows[0];
 }

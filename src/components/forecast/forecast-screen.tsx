@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,6 @@ export function ForecastScreen(): ReactNode {
   const headerProps = useSpotHeader();
   const query = useSpotForecast(spot.id);
   const nowMs = useNowMs();
-  const router = useRouter();
   const params = useLocalSearchParams<{ date?: string }>();
   const { scrollRef, handleScroll, handleLayout, holdPosition, scrollToStart } = useScrollAnchor();
 

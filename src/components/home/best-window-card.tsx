@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { getLocalDate } from '@/domain/local-time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNowMs } from '@/hooks/use-now-ms';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openSpot } from '@/services/navigation';
 
 interface BestWindowCardProps {
   follow: ApiSchemas['Follow'];
@@ -45,7 +45,7 @@ export function BestWindowCard({ follow: { spot, days }, window }: BestWindowCar
         </>
       }
       onPress={() => {
-        router.navigate({ pathname: '/spot/[id]', params: { id: spot.id, date: window.date } });
+        openSpot(spot.id, window.date);
       }}
     >
       {warningTypes.length > 0 && (

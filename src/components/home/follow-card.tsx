@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useNowMs } from '@/hooks/use-now-ms';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openSpot } from '@/services/navigation';
 
 import { DayCell } from './day-cell';
 
@@ -69,7 +69,7 @@ export function FollowCard({ follow, checkInCount }: FollowCardProps): ReactNode
       style={styles.card}
       aria-label={[spot.name, occupancyText, ...weekTexts].filter(Boolean).join('. ')}
       onPress={() => {
-        router.navigate({ pathname: '/spot/[id]', params: { id: spot.id } });
+        openSpot(spot.id);
       }}
     >
       <View style={styles.header}>

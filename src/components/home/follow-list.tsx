@@ -1,11 +1,15 @@
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AdBanner } from '@/components/ads/ad-banner';
 import { WeatherCredit } from '@/components/forecast/weather-credit';
+import { Button } from '@/components/ui/button';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLiveCheckInCounts } from '@/hooks/use-live-check-in-counts';
 import { useForecastPrefetch } from '@/hooks/use-spot-forecast';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openSearch } from '@/services/navigation';
 
 import { FollowCard } from './follow-card';
 import { LockedFollows } from './locked-follows';
@@ -19,10 +23,10 @@ interface FollowListProps {
 }
 
 export function FollowList({ followList, hasUpdateFailed }: FollowListProps): ReactNode {
+  const { t } = useTranslation();
   const isLive = useIsOnline() && !hasUpdateFailed;
   const activeFollows = followList.follows.filter(({ isLocked }) => !isLocked);
   const spotIds = activeFollows.map(({ spotId }) => spotId);
-  const isAdBesideWarning = activeFollows.at(-1)?.days.some((day) => day.warningTypes.length > 0);
   useLiveCheckInCounts(spotIds);
   useForecastPrefetch(spotIds.slice(0, MAX_PREFETCH_COUNT));
 
@@ -36,8 +40,16 @@ export function FollowList({ followList, hasUpdateFailed }: FollowListProps): Re
         />
       ))}
       <LockedFollows follows={followList.follows.filter(({ isLocked }) => isLocked)} />
+      {/* These two rows also separate the ad from the warning marks on the cards. */}
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Search}
+        label={t('home.findMore')}
+        onPress={openSearch}
+      />
       <WeatherCredit source={followList.source} />
-      {!isAdBesideWarning && <AdBanner />}
+      <AdBanner />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openPaywall } from '@/services/navigation';
 
 import { SpotFollowRow } from './spot-follow-row';
 
@@ -19,12 +19,7 @@ export function LockedFollows({ follows }: { follows: ApiSchemas['Follow'][] }):
   return (
     <>
       <SectionHeader title={t('home.locked.title')}>
-        <TextLink
-          label={t('home.locked.action')}
-          onPress={() => {
-            router.navigate('/paywall');
-          }}
-        />
+        <TextLink label={t('home.locked.action')} onPress={openPaywall} />
       </SectionHeader>
       <Text color="textSecondary">{t('home.locked.message')}</Text>
       <ListGroup>

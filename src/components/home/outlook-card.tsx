@@ -12,14 +12,11 @@ import { ErrorState } from '@/components/ui/error-state';
 import type { QueryStatus } from '@/components/ui/query-banner';
 import type { HomeOutlook } from '@/domain/home-outlook';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openSearch } from '@/services/navigation';
 
 import { BestWindowCard } from './best-window-card';
 
 export type Outlook = HomeOutlook<ApiSchemas['Follow'], ApiSchemas['SessionWindow']>;
-
-function openSearch(): void {
-  router.navigate('/search');
-}
 
 function openRecommend(): void {
   router.navigate('/recommend');

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { FollowButton } from '@/components/follows/follow-button';
 import { ListRow } from '@/components/ui/list';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openSpot } from '@/services/navigation';
 
 interface SpotFollowRowProps {
   spot: ApiSchemas['Spot'];
@@ -22,7 +22,7 @@ export function SpotFollowRow({ spot, leading }: SpotFollowRowProps): ReactNode 
       leading={leading}
       action={<FollowButton spot={spot} />}
       onPress={() => {
-        router.navigate({ pathname: '/spot/[id]', params: { id: spot.id } });
+        openSpot(spot.id);
       }}
     />
   );

@@ -6,12 +6,11 @@ import { ListGroup } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
-import { useGoBack } from '@/hooks/use-go-back';
 import { buildConfig } from '@/services/build-config';
+import { goBack } from '@/services/navigation';
 
 export function LegalTextScreen({ page }: { page: 'safety' | 'privacy' | 'terms' }): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { operatorName, supportEmail } = buildConfig;
 
   return (

@@ -10,11 +10,10 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { CREDIT_GROUPS } from '@/constants/credits';
 import { useErrorToast } from '@/hooks/use-error-toast';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/services/navigation';
 
 export function SourcesScreen(): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const showErrorToast = useErrorToast();
 
   return (

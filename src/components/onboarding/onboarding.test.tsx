@@ -4,11 +4,14 @@ import { device } from '../../../test/fake-device';
 import { pressButton } from '../../../test/press-button';
 import { renderApp } from '../../../test/render-app';
 
-it('opens a new installation on the disclaimer, even from a deep link', async () => {
-  await renderApp({ route: '/settings', settings: null });
+it.each(['/settings', '/spot/1', '/spot-detail/history', '/blocked-users'])(
+  'opens a new installation on the disclaimer from a link to %s',
+  async (route) => {
+    await renderApp({ route, settings: null });
 
-  expect(await screen.findByText('A forecast is no guarantee')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('A forecast is no guarantee')).toBeOnTheScreen();
+  },
+);
 
 it('keeps the chosen sport and unit after a restart', async () => {
   const { launchApp } = await renderApp({ settings: null });

@@ -6,7 +6,7 @@ import { StepProgress } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/theme';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/services/navigation';
 
 const STEP_COUNT = 4;
 
@@ -27,7 +27,6 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const isFirstStep = stepNumber === 1;
 
   return (

@@ -30,7 +30,7 @@ export function RecommendMap({ area, recommendations, onOpenSpot }: RecommendMap
   const { MapView } = useAppServices();
   const { data: spots = [] } = useSpotSearch(
     { query: '', limit: MAX_SPOT_COUNT },
-    { isEnabled: MapView !== null && !circle },
+    { isEnabled: MapView !== null },
   );
 
   function centerOnMarker(spotId: string): void {
@@ -50,7 +50,9 @@ export function RecommendMap({ area, recommendations, onOpenSpot }: RecommendMap
       circle={circle}
       markers={circle ? recommendations.map(createNumberedMarker) : spots.map(createSpotMarker)}
       onMarkerPress={circle ? onOpenSpot : centerOnMarker}
-      onAreaSearch={area.centerOnBounds}
+      onAreaSearch={(bounds) => {
+        area.centerOnBounds(bounds, spots);
+      }}
       onLocate={area.centerOnPosition}
       isLocating={area.isLocating}
     />

@@ -104,3 +104,14 @@ it('offers a wider radius in an area without spots', async () => {
 
   expect(await findRow(/^1\. Walchensee/)).toBeOnTheScreen();
 });
+
+it('takes today from the spots in a map area when the phone has another date', async () => {
+  device.timeZone = 'Pacific/Honolulu';
+  await openRecommendTab(null);
+  await screen.findByTestId('map-marker-Torbole');
+
+  fireEvent(screen.getByTestId('map'), 'regionChange', getCircleBounds(ROVERETO, 45));
+  await pressButton('Search this area');
+
+  expect(await findRow(/^1\. Torbole, Great/)).toBeOnTheScreen();
+});

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { isRecommendationCurrent } from '@/domain/recommendation';
 import { useAppLocale } from '@/hooks/use-app-locale';
 import { useNowMs } from '@/hooks/use-now-ms';
 import { useRecommendations } from '@/hooks/use-recommendations';
+import { openSpot } from '@/services/navigation';
 
 import { AreaPrompt } from './area-prompt';
 import { CenterSheet } from './center-sheet';
@@ -31,7 +31,7 @@ export function RecommendScreen(): ReactNode {
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { center, circle, locationFailure } = area;
-  const timeZone = center?.spot?.timeZone ?? deviceTimeZone;
+  const timeZone = center?.timeZone ?? deviceTimeZone;
   const today = getLocalDate(nowMs, timeZone);
   const date = chosenDate !== null && chosenDate > today ? chosenDate : today;
   const query = useRecommendations(circle, date);
@@ -43,8 +43,8 @@ export function RecommendScreen(): ReactNode {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [center]);
 
-  function openSpot(id: string): void {
-    router.navigate({ pathname: '/spot/[id]', params: { id, date } });
+  function openResult(id: string): void {
+    openSpot(id, date);
   }
 
   function openSheet(): void {
@@ -54,7 +54,7 @@ export function RecommendScreen(): ReactNode {
   return (
     <Screen
       title={t('common.tabs.recommend')}
-      subtitle={center && t(`recommend.centers.${center.source}`, { name: center.spot?.name })}
+      subtitle={center && t(`recommend.centers.${center.source}`, { name: center.spotName })}
       headerAction={
         circle && (
           <IconButton icon={Search} label={t('recommend.picker.open')} onPress={openSheet} />
@@ -65,7 +65,7 @@ export function RecommendScreen(): ReactNode {
     >
       <DayControl date={date} timeZone={timeZone} onChange={setChosenDate} />
       {circle && <RadiusControl radiusKm={circle.radiusKm} onChange={area.setRadiusKm} />}
-      <RecommendMap area={area} recommendations={recommendations} onOpenSpot={openSpot} />
+      <RecommendMap area={area} recommendations={recommendations} onOpenSpot={openResult} />
       {circle && locationFailure && (
         <Banner
           tone="info"
@@ -81,7 +81,7 @@ export function RecommendScreen(): ReactNode {
           recommendations={recommendations}
           radiusKm={circle.radiusKm}
           timeZone={timeZone}
-          onOpenSpot={openSpot}
+          onOpenSpot={openResult}
           onDateChange={setChosenDate}
           onRadiusChange={area.setRadiusKm}
           onSearch={openSheet}

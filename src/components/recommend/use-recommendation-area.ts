@@ -1,7 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { getBoundsCenter, type MapBounds, type Position } from '@/domain/map-bounds';
+import {
+  findNearestPosition,
+  getBoundsCenter,
+  type MapBounds,
+  type Position,
+} from '@/domain/map-bounds';
 import { DEFAULT_RADIUS_KM, findMatchingRadiusKm } from '@/domain/recommendation';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { hasLocationPermission, requestPosition, type PositionResult } from '@/services/location';
@@ -12,7 +17,9 @@ type Spot = ApiSchemas['Spot'];
 interface AreaCenter {
   source: 'position' | 'map' | 'spot';
   position: Position;
-  spot?: Spot;
+  spotName?: string;
+  /** Absent where the device's time zone applies. */
+  timeZone?: string;
 }
 
 export interface RecommendationArea {
@@ -26,12 +33,8 @@ export interface RecommendationArea {
   setRadiusKm: (radiusKm: number) => void;
   centerOnPosition: () => void;
   centerOnSpot: (spot: Spot) => void;
-  centerOnBounds: (bounds: MapBounds) => void;
-}
-
-/** To about 1 km, so that the server never receives an exact position. */
-function roundCoordinate(angleDeg: number): number {
-  return Math.round(angleDeg * 100) / 100;
+  /** The nearest of `spots` gives the area its time zone. */
+  centerOnBounds: (bounds: MapBounds, spots: Spot[]) => void;
 }
 
 async function readPosition(canPrompt: boolean): Promise<PositionResult | null> {
@@ -57,8 +60,7 @@ export function useRecommendationArea(): RecommendationArea {
     positionRequest.mutate(canPrompt, {
       onSuccess: (result) => {
         if (result?.status !== 'granted') return;
-        const position = { lat: roundCoordinate(result.lat), lon: roundCoordinate(result.lon) };
-        chooseCenter({ source: 'position', position });
+        chooseCenter({ source: 'position', position: { lat: result.lat, lon: result.lon } });
       },
     });
   }
@@ -80,11 +82,13 @@ export function useRecommendationArea(): RecommendationArea {
     centerOnPosition() {
       locateDevice({ canPrompt: true });
     },
-    centerOnSpot(spot) {
-      chooseCenter({ source: 'spot', position: { lat: spot.lat, lon: spot.lon }, spot });
+    centerOnSpot({ name, lat, lon, timeZone }) {
+      chooseCenter({ source: 'spot', position: { lat, lon }, spotName: name, timeZone });
     },
-    centerOnBounds(bounds) {
-      chooseCenter({ source: 'map', position: getBoundsCenter(bounds) });
+    centerOnBounds(bounds, spots) {
+      const position = getBoundsCenter(bounds);
+      const timeZone = findNearestPosition(spots, position)?.timeZone;
+      chooseCenter({ source: 'map', position, timeZone });
       setRadiusKm(findMatchingRadiusKm(bounds));
     },
   };

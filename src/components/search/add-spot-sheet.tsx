@@ -39,7 +39,7 @@ export function AddSpotSheet({
   }
 
   function handleConfirm(): void {
-    // The sheet is a native modal, which would cover the sign-in screen.
+    // The sheet would otherwise reappear between the sign-in screen and the added spot.
     if (!user) closeSheet();
     requireSignIn('addSpot', () => {
       addSpot(spot.id, { onSuccess: onAdded, onError: showSheet });

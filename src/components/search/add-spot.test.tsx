@@ -1,14 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { pressButton } from '../../../test/press-button';
 import { renderApp } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 
 const SPOT_ROUTE = `/spot/${STUB_SPOTS.brenzone.id}`;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('adds the spot from the sheet after a guest has signed in', async () => {
   const { getRoute } = await renderApp({ route: '/search' });
@@ -37,4 +35,15 @@ it('adds the spot from its Forecast tab', async () => {
   await pressButton('Add spot');
 
   expect(await screen.findByRole('status', { name: /Estimating/ })).toBeVisible();
+});
+
+it('does not cover the sign-in screen with the sheet when the session has expired', async () => {
+  const { state } = await renderApp({ route: '/search', login: 'rider' });
+  await pressButton(/^Brenzone/);
+  state.userIdsByToken.clear();
+
+  await pressButton('Add spot');
+
+  await screen.findByText('Sign in again');
+  expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
 });

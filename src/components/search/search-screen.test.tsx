@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getBoundsCenter } from '@/domain/map-bounds';
+
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
@@ -116,4 +118,17 @@ it('shows the stored list after an offline restart', async () => {
 
   expect(await screen.findByText('You’re offline')).toBeVisible();
   expect(await screen.findByText('Walchensee')).toBeVisible();
+});
+
+it('rounds the position of the device to two decimals', async () => {
+  device.position = { lat: 48.1374, lon: 11.5761 };
+  await openSearch();
+
+  await pressButton('Use my location');
+
+  await screen.findByText('1 spot in this area');
+  expect(getBoundsCenter(screen.getByTestId('map').props.bounds)).toEqual({
+    lat: expect.closeTo(48.14, 6),
+    lon: expect.closeTo(11.58, 6),
+  });
 });

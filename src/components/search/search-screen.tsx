@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsMutating } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { useFollows } from '@/hooks/use-follows';
 import { MAX_SEARCH_LENGTH, MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/use-spot-search';
 import type { ApiSchemas } from '@/services/api/api-client';
+import { openSpot } from '@/services/navigation';
 
 import { AddSpotSheet } from './add-spot-sheet';
 import { CardSegment } from './card-segment';
@@ -41,9 +41,9 @@ export function SearchScreen(): ReactNode {
     listRef.current?.scrollToTop();
   }, [criteria.query]);
 
-  function openSpot({ id }: Spot): void {
+  function openResult({ id }: Spot): void {
     setIsSheetVisible(false);
-    router.navigate({ pathname: '/spot/[id]', params: { id } });
+    openSpot(id);
   }
 
   function selectSpot(spot: Spot): void {
@@ -52,7 +52,7 @@ export function SearchScreen(): ReactNode {
       setCatalogueSpot(spot);
       setIsSheetVisible(true);
     } else {
-      openSpot(spot);
+      openResult(spot);
     }
   }
 
@@ -110,7 +110,7 @@ export function SearchScreen(): ReactNode {
           spot={catalogueSpot}
           isVisible={isSheetVisible}
           onVisibilityChange={setIsSheetVisible}
-          onAdded={openSpot}
+          onAdded={openResult}
         />
       )}
     </Screen>

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameForm } from '@/components/account/display-name-form';
 import { Screen } from '@/components/ui/screen';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useSession } from '@/hooks/use-session';
 import { usePlatformSignIn } from '@/hooks/use-sign-in';
+import { goBack } from '@/services/navigation';
 
 import { CodeStep } from './code-step';
 import { EmailForm } from './email-form';
@@ -19,7 +19,6 @@ import { useSignInReason } from './use-sign-in-reason';
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useSession();
-  const goBack = useGoBack();
   const reason = useSignInReason();
   const platformSignIn = usePlatformSignIn();
   const [typedEmail, setTypedEmail] = useState<string | null>(null);
@@ -85,10 +84,9 @@ export function SignInScreen(): ReactNode {
 function WelcomeStep({ displayName }: { displayName: string }): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const closeScreen = useEffectEvent(useGoBack());
 
   useEffect(() => {
-    if (isFocused) closeScreen();
+    if (isFocused) goBack();
   }, [isFocused]);
 
   return <StepIntro title={t('account.welcome', { displayName })} />;

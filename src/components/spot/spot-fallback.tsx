@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { QueryStatus } from '@/components/ui/query-banner';
 import { QueryErrorState } from '@/components/ui/query-error-state';
 import { CALM_SCENE, ERROR_SCENE, NIGHT_SCENE } from '@/domain/scene';
-import { useGoBack } from '@/hooks/use-go-back';
 import { ApiError } from '@/services/api/api-error';
+import { goBack } from '@/services/navigation';
 
 /** The server answers 400 to an id that is not a UUID, as in a truncated link. */
 function isUnknownSpotError(error: Error): boolean {
@@ -21,8 +21,6 @@ function isUnknownSpotError(error: Error): boolean {
 /** Shown instead of the tabs until the spot has loaded. */
 export function SpotFallback({ query }: { query: QueryStatus }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
-  const goBack = useGoBack();
 
   if (!query.error) {
     return (

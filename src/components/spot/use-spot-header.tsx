@@ -2,12 +2,11 @@ import { FollowButton } from '@/components/follows/follow-button';
 import type { HeaderBarProps } from '@/components/ui/header-bar';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
 import { useFormatters } from '@/hooks/use-formatters';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/services/navigation';
 
 export function useSpotHeader(): HeaderBarProps {
   const spot = useCurrentSpot();
   const { formatSpotRegion } = useFormatters();
-  const goBack = useGoBack();
 
   return {
     title: spot.name,

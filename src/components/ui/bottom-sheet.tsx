@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -36,6 +37,8 @@ export function BottomSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A native modal would cover a screen that opens above this one, such as sign-in after a 401.
+  const isScreenFocused = useIsFocused();
   const margins = {
     marginTop: insets.top + SPACING.md,
     marginBottom: Math.max(insets.bottom, SPACING.xl),
@@ -43,7 +46,7 @@ export function BottomSheet({
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

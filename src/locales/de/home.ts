@@ -6,6 +6,7 @@ export const home: typeof english = {
   unfollow: '{{name}} nicht mehr folgen',
   search: 'Suchen',
   recommend: 'Tipps',
+  findMore: 'Weitere Spots finden',
   empty: {
     title: 'Folge deinem ersten Spot',
     message:

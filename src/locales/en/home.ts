@@ -4,6 +4,7 @@ export const home = {
   unfollow: 'Unfollow {{name}}',
   search: 'Search',
   recommend: 'Recommend',
+  findMore: 'Find more spots',
   empty: {
     title: 'Follow your first spot',
     message: 'Pick the places you ride. We’ll show you which one is best, and when to be there.',

@@ -1,12 +1,12 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import { selectClockSettings } from '@/domain/clock-settings';
+import { createSpotUrl } from '@/services/spot-links';
 
 import type { ApiClient, ApiSchemas } from '../api/api-client';
 import { i18n } from '../i18n';
 import type { AlertNotification, PushGateway } from '../push-gateway';
 import { deliverAlerts } from './alert-delivery';
-import { createAlertUrl } from './alert-link';
 import { formatAlert } from './alert-text';
 
 function buildNotification(alert: ApiSchemas['Alert']): AlertNotification {
@@ -17,7 +17,7 @@ function buildNotification(alert: ApiSchemas['Alert']): AlertNotification {
     languageTag: locale?.languageTag ?? alert.language,
     nowMs: Date.now(),
   });
-  return { id: alert.id, ...text, url: createAlertUrl(alert) };
+  return { id: alert.id, ...text, url: createSpotUrl(alert.spotId, alert.date) };
 }
 
 /** Without the permission it claims nothing, so the alerts remain for the user's other devices. */

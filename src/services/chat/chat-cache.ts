@@ -4,12 +4,14 @@ import {
   addOlderPage,
   applyChanges,
   applySingleChange,
+  createChat,
+  updateAuthors,
   type Chat,
   type ChatChanges,
-  createChat,
+  type MessagePage,
 } from '@/domain/chat';
 
-import { type ApiClient, unwrapResponse } from '../api/api-client';
+import { unwrapResponse, type ApiClient } from '../api/api-client';
 import { resynchronizeQueries } from '../query/resynchronize-queries';
 
 export const CHAT_QUERY_KEY = ['chat'];
@@ -19,6 +21,8 @@ interface ChatCache {
   /** The query function: the changes since the cached revision, or else the newest page. */
   fetchChat: (signal?: AbortSignal) => Promise<Chat>;
   loadOlderPage: () => Promise<void>;
+  /** Fetches the loaded pages again, because a renamed or deleted author causes no revision. */
+  refreshAuthors: (signal: AbortSignal) => Promise<void>;
   /** Applies a change from an event or a response, and fetches the changes missed before it. */
   storeChange: (change: ChatChanges) => Promise<void>;
 }
@@ -36,6 +40,11 @@ export function createChatCache(
     return queryClient.setQueryData<Chat>(queryKey, (chat) => chat && computeChat(chat));
   }
 
+  function fetchPage(before?: number, signal?: AbortSignal): Promise<MessagePage> {
+    const params = { path, query: { before } };
+    return unwrapResponse(api.GET('/spots/{id}/messages', { params, signal }));
+  }
+
   return {
     queryKey,
     async fetchChat(signal) {
@@ -48,17 +57,27 @@ export function createChatCache(
         // Events and older pages may have changed the cache during the request.
         if (!changes.hasMore) return applyChanges(readChat() ?? chat, changes);
       }
-      return createChat(
-        await unwrapResponse(api.GET('/spots/{id}/messages', { params: { path }, signal })),
-      );
+      return createChat(await fetchPage(undefined, signal));
     },
     async loadOlderPage() {
       const before = readChat()?.olderPageCursor;
       if (!before) return;
-      const page = await unwrapResponse(
-        api.GET('/spots/{id}/messages', { params: { path, query: { before } } }),
-      );
+      const page = await fetchPage(before);
       updateChat((chat) => addOlderPage(chat, before, page));
+    },
+
+    async refreshAuthors(signal) {
+      let staleMessages = readChat()?.messages ?? [];
+      let before: number | undefined;
+      while (staleMessages.length > 0) {
+        const { messages } = await fetchPage(before, signal);
+        const oldestSequenceNumber = messages[0]?.sequenceNumber ?? 0;
+        updateChat((chat) => updateAuthors(chat, messages));
+        staleMessages = staleMessages.filter(
+          ({ sequenceNumber }) => sequenceNumber < oldestSequenceNumber,
+        );
+        before = oldestSequenceNumber;
+      }
     },
     async storeChange(change) {
       const chat = updateChat((cached) => applySingleChange(cached, change));

@@ -1,11 +1,11 @@
+import { chatDraftStore, noteDraftStore } from '@/services/draft-stores';
+
 import { memoryAsyncStorage } from '../../../test/memory-async-storage';
 import { unacknowledgedStore } from '../alerts/alert-delivery';
 import { alertGradeStore } from '../alerts/alert-grade-store';
-import { draftStore } from '../chat/draft-store';
 import { unsentMessageStore } from '../chat/unsent-message-store';
 import { getDeviceId } from '../device-id';
 import { unfinishedPurchaseStore } from '../pro-purchase';
-import { noteDraftStore } from '../reports/note-draft-store';
 import { checkInRecordStore, promptScheduleStore } from '../reports/prompt-stores';
 import { reportQueueStore } from '../reports/report-queue';
 import { profileStore } from '../session-store';
@@ -107,7 +107,7 @@ it('restores every value that release 1.0.0 stored', async () => {
 
   expect({
     'store:alert-grade': alertGradeStore.getState(),
-    'store:chat-drafts': draftStore.getState(),
+    'store:chat-drafts': chatDraftStore.getState(),
     'store:check-in-records': checkInRecordStore.getState(),
     'store:device-id': getDeviceId(),
     'store:profile': profileStore.getState(),

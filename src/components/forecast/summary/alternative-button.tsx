@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
@@ -24,7 +24,6 @@ export function AlternativeButton({
 }: AlternativeButtonProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatHourRange } = useFormatters();
-  const router = useRouter();
 
   if (!window) {
     return (

@@ -6,7 +6,12 @@ import { getEpochMs } from '@/domain/time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNowMs } from '@/hooks/use-now-ms';
 
-import { findAlternativeWindow, hasWindowEnded, type DayForecast } from '../day-forecast';
+import {
+  findAlternativeWindow,
+  hasWindowEnded,
+  isWindowRideable,
+  type DayForecast,
+} from '../day-forecast';
 import type { SessionWindow, SpotForecast } from '../forecast-types';
 import { AlternativeButton } from './alternative-button';
 import { WarningList } from './warning-list';
@@ -59,7 +64,7 @@ export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardPr
         tideFit={window?.isSafe ? window.tideFit : null}
         timeZone={timeZone}
       />
-      {(!window?.isSafe || hasEnded) && (
+      {(!window || !isWindowRideable(window) || hasEnded) && (
         <AlternativeButton
           window={findAlternativeWindow(days, day.date, nowMs)}
           timeZone={timeZone}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/theme';
+import { joinRange } from '@/domain/formatters';
 import { suggestGearSize } from '@/domain/gear-size';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSettings } from '@/hooks/use-settings';
@@ -11,10 +12,6 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { DayOverview, SessionWindow } from '../forecast-types';
 import { DirectionValue, MetricValue } from '../metric-value';
-
-function joinRange(minText: string, maxText: string): string {
-  return minText === maxText ? minText : `${minText}–${maxText}`;
-}
 
 export function WindowMetrics({
   window,

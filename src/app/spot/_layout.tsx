@@ -1,0 +1,1 @@
+export { SpotStack as default } from '@/components/spot/spot-stack';
