@@ -93,6 +93,7 @@ export function buildFixedForecast(
     days: days.map(({ date, grade, windKt, hasWarning }) => ({
       date,
       bestGrade: grade,
+      isUnsafe: false,
       noWindowReason: grade ? null : 'too_light',
       peakWindKt: windKt,
       maxTempC: 24,

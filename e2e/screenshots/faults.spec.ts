@@ -8,7 +8,9 @@ test('unknown link', async ({ page, device, t, captureScreen }) => {
 
 test('render error', async ({ page, server, device, t, captureScreen }) => {
   const spot = await server.getSpot('torbole');
-  await page.route(`${server.url}/spots/*/forecast?*`, (route) => route.fulfill({ json: {} }));
+  await page.route(`${server.url}/spots/*/forecast?*`, (route) =>
+    route.fulfill({ json: { sport: 'windsurf' } }),
+  );
   await device.openApp(`/spot/${spot.id}`);
   await expect(page.getByRole('heading', { name: t('errors.crash.title') })).toBeVisible();
   await captureScreen('fault-render-error');

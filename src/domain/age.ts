@@ -1,20 +1,24 @@
-import { getEpochMs, HOUR_MS, type Instant, MINUTE_MS } from './time';
+import { getEpochMs, HOUR_MS, MINUTE_MS, type Instant } from './time';
 
 const FORECAST_MAX_AGE_MS = 48 * HOUR_MS;
 
 export interface Age {
-  unit: 'now' | 'minutes' | 'hours' | 'days';
+  unit: 'now' | 'minutes' | 'hours' | 'days' | 'weeks' | 'months' | 'years';
   count: number;
 }
 
-/** A time in the future, which a skewed device clock produces, counts as now. */
+/** Weeks, months and years start at 2. A future time, from a skewed device clock, counts as now. */
 export function getAge(instant: Instant, nowMs: number): Age {
   const minuteCount = Math.round((nowMs - getEpochMs(instant)) / MINUTE_MS);
   const hourCount = Math.floor(minuteCount / 60);
+  const dayCount = Math.floor(hourCount / 24);
   if (minuteCount < 1) return { unit: 'now', count: 0 };
   if (hourCount < 1) return { unit: 'minutes', count: minuteCount };
   if (hourCount < 24) return { unit: 'hours', count: hourCount };
-  return { unit: 'days', count: Math.floor(hourCount / 24) };
+  if (dayCount < 14) return { unit: 'days', count: dayCount };
+  if (dayCount < 61) return { unit: 'weeks', count: Math.floor(dayCount / 7) };
+  if (dayCount < 730) return { unit: 'months', count: Math.floor(dayCount / 30.5) };
+  return { unit: 'years', count: Math.floor(dayCount / 365) };
 }
 
 export function isForecastExpired(fetchedAt: Instant, nowMs: number): boolean {

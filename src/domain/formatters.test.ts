@@ -82,6 +82,9 @@ describe('times', () => {
     ['2027-07-10T10:10Z', '1 h ago'],
     ['2027-07-09T11:00Z', '1 day ago'],
     ['2027-07-07T11:00Z', '3 days ago'],
+    ['2027-05-13T11:00Z', '8 weeks ago'],
+    ['2027-03-01T11:00Z', '4 months ago'],
+    ['2025-07-01T11:00Z', '2 years ago'],
   ])('formats the age of %s as "%s"', (time, expected) => {
     expect(buildFormatters({ nowMs: Date.parse('2027-07-10T12:00Z') }).formatAge(time)).toBe(
       expected,

@@ -3,14 +3,18 @@ import { getEpochMs } from './time';
 
 /** What the card at the top of Home says. */
 export type HomeOutlook<Follow, Window> =
-  | { kind: 'empty' | 'pending' | 'expired' | 'noWindow' }
+  | { kind: 'empty' | 'pending' | 'expired' | 'noWindow' | 'ungraded' }
   | { kind: 'window'; follow: Follow; window: Window };
 
 export function getHomeOutlook<
   Follow extends { spotId: string; updatedAt: string | null },
   Window extends { spotId: string; end: string },
 >(
-  { follows, promotedWindows }: { follows: Follow[]; promotedWindows: Window[] },
+  {
+    follows,
+    promotedWindows,
+    isUngraded,
+  }: { follows: Follow[]; promotedWindows: Window[]; isUngraded: boolean },
   nowMs: number,
 ): HomeOutlook<Follow, Window> {
   for (const window of promotedWindows.filter(({ end }) => getEpochMs(end) > nowMs)) {
@@ -20,7 +24,7 @@ export function getHomeOutlook<
     }
   }
   const statuses = follows.map(({ updatedAt }) => getForecastStatus(updatedAt, nowMs));
-  if (statuses.includes('current')) return { kind: 'noWindow' };
+  if (statuses.includes('current')) return { kind: isUngraded ? 'ungraded' : 'noWindow' };
   if (statuses.includes('expired')) return { kind: 'expired' };
   return { kind: follows.length > 0 ? 'pending' : 'empty' };
 }

@@ -2,10 +2,10 @@ import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-q
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { type AlertChange, applyAlertChange, hasActiveAlerts } from '@/domain/alert-settings';
+import { applyAlertChange, hasActiveAlerts, type AlertChange } from '@/domain/alert-settings';
 import type { Grade } from '@/domain/grade';
 import { alertGradeStore } from '@/services/alerts/alert-grade-store';
-import { type ApiClient, type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { unwrapResponse, type ApiClient, type ApiSchemas } from '@/services/api/api-client';
 import { getErrorText } from '@/services/error-text';
 import { resynchronizeQueries } from '@/services/query/resynchronize-queries';
 
@@ -53,8 +53,8 @@ export function useAlertSettings(savedFollows: Follow[]): AlertSettings {
     scope: { id: 'alert-settings' },
     mutationFn: (change: AlertChange) => sendAlertChange(api, change),
     onSuccess(_result, change) {
-      queryClient.setQueriesData<ApiSchemas['FollowList']>(
-        { queryKey: FOLLOWS_QUERY_KEY, type: 'active' },
+      queryClient.setQueryData<ApiSchemas['FollowList']>(
+        FOLLOWS_QUERY_KEY,
         (list) => list && { ...list, follows: applyAlertChange(list.follows, change) },
       );
       void resynchronizeQueries(queryClient, FOLLOWS_QUERY_KEY);

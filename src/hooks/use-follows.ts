@@ -1,8 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
-import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
-import { CACHE_POLICIES } from '@/services/query/cache-policies';
+import { SECOND_MS } from '@/domain/time';
+import { unwrapResponse } from '@/services/api/api-client';
+import { CACHE_POLICIES, FORECAST_REFRESH_INTERVAL_MS } from '@/services/query/cache-policies';
+import { selectFollowsForSport, type FollowList } from '@/services/query/sport-selectors';
+import { settingsStore } from '@/services/settings-store';
 
 import { useApi } from './use-api';
 import { useSettings } from './use-settings';
@@ -10,21 +12,25 @@ import { useSettings } from './use-settings';
 export const FOLLOWS_QUERY_KEY = ['follows'];
 
 const PENDING_POLL_INTERVAL_MS = 10 * SECOND_MS;
-const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
-export function useFollows(): UseQueryResult<ApiSchemas['FollowList']> {
+/** All sports share one cache entry, which `useSportChangeRefetch` refetches. */
+export function useFollows(): UseQueryResult<FollowList> {
   const api = useApi();
   const { sport } = useSettings();
 
   return useQuery({
     ...CACHE_POLICIES.persistedUser,
-    queryKey: [...FOLLOWS_QUERY_KEY, sport],
-    queryFn: ({ signal }) =>
-      unwrapResponse(api.GET('/follows', { params: { query: { sport } }, signal })),
+    queryKey: FOLLOWS_QUERY_KEY,
+    async queryFn({ signal }) {
+      const query = { sport: settingsStore.getState().sport };
+      const list = await unwrapResponse(api.GET('/follows', { params: { query }, signal }));
+      return { ...list, sport: query.sport };
+    },
+    select: (list) => selectFollowsForSport(list, sport),
     refetchInterval: ({ state }) =>
       state.data?.follows.some(({ updatedAt, isLocked }) => updatedAt === null && !isLocked)
         ? PENDING_POLL_INTERVAL_MS
-        : REFRESH_INTERVAL_MS,
+        : FORECAST_REFRESH_INTERVAL_MS,
   });
 }
 

@@ -1,8 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { MINUTE_MS } from '@/domain/time';
 import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 import type { MapCircle } from '@/services/map-view';
+import { FORECAST_REFRESH_INTERVAL_MS } from '@/services/query/cache-policies';
 
 import { useApi } from './use-api';
 import { useSettings } from './use-settings';
@@ -11,8 +11,6 @@ export type Recommendation = ApiSchemas['Recommendation'];
 export type RecommendationsQuery = UseQueryResult<ApiSchemas['RecommendationList']>;
 
 export const RECOMMENDATIONS_QUERY_KEY = ['recommendations'];
-
-const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 export function useRecommendations(
   area: MapCircle | undefined,
@@ -27,6 +25,6 @@ export function useRecommendations(
     queryFn: query
       ? ({ signal }) => unwrapResponse(api.GET('/recommendations', { params: { query }, signal }))
       : skipToken,
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: FORECAST_REFRESH_INTERVAL_MS,
   });
 }

@@ -3,14 +3,24 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { parseReportDraft, type ReportDraft, type ReportErrors } from '@/domain/report-input';
-import { deleteDraft, noteDraftStore, saveDraft } from '@/services/draft-stores';
+import { MINUTE_MS } from '@/domain/time';
+import {
+  deleteDraft,
+  measurementDraftStore,
+  noteDraftStore,
+  saveDraft,
+} from '@/services/draft-stores';
 
+import { useNowMs } from './use-now-ms';
 import { createReport, useEnqueueMutation } from './use-report-queue';
 import { useRequireSignIn } from './use-require-sign-in';
 import { useSettings } from './use-settings';
 
 /** A wet screen often registers one tap twice. */
 const DOUBLE_TAP_INTERVAL_MS = 700;
+
+/** Older speeds no longer describe the wind, so they must not prefill the form. The note stays. */
+const MAX_MEASUREMENT_AGE_MS = 30 * MINUTE_MS;
 
 /** An optional field is undefined until the user adds it to the form. */
 interface MeasurementFields extends Partial<Omit<ReportDraft, 'note'>> {
@@ -33,17 +43,22 @@ export function useReportForm(spotId: string): ReportFormState {
   const requireSignIn = useRequireSignIn();
   const { mutate: enqueueReport, error: storageError } = useEnqueueMutation();
   const note = useStore(noteDraftStore, (drafts) => drafts[spotId]);
-  const [fields, setFields] = useState<MeasurementFields>({ windText: '' });
+  const measurement = useStore(measurementDraftStore, (drafts) => drafts[spotId]);
+  const nowMs = useNowMs();
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const submittedAtMsRef = useRef(-Infinity);
 
+  const fields: MeasurementFields =
+    measurement && nowMs - measurement.editedAtMs < MAX_MEASUREMENT_AGE_MS
+      ? measurement
+      : { windText: '' };
   // Signing in can load another unit from the profile, which must not change entered speeds.
   const hasSpeed = fields.windText !== '' || Boolean(fields.gustText);
   const unit = hasSpeed && fields.unit ? fields.unit : windUnit;
   const draft: ReportDraft = { gustText: '', dirDeg: null, ...fields, unit, note: note ?? '' };
 
   function resetForm(): void {
-    setFields({ windText: '' });
+    deleteDraft(measurementDraftStore, spotId);
     setAreErrorsVisible(false);
     deleteDraft(noteDraftStore, spotId);
   }
@@ -69,7 +84,7 @@ export function useReportForm(spotId: string): ReportFormState {
     errors: areErrorsVisible ? parseReportDraft(draft).errors : {},
     storageError,
     updateFields(changes) {
-      setFields((previousFields) => ({ ...previousFields, unit, ...changes }));
+      saveDraft(measurementDraftStore, spotId, { ...fields, unit, ...changes, editedAtMs: nowMs });
     },
     updateNote(text) {
       saveDraft(noteDraftStore, spotId, text);

@@ -6,9 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time';
 import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
-import { CACHE_POLICIES } from '@/services/query/cache-policies';
+import { CACHE_POLICIES, FORECAST_REFRESH_INTERVAL_MS } from '@/services/query/cache-policies';
+import { selectForecastForSport } from '@/services/query/sport-selectors';
+import { settingsStore } from '@/services/settings-store';
 
 import { useApi } from './use-api';
 import { useAppLocale } from './use-app-locale';
@@ -17,11 +19,12 @@ import { useSettings } from './use-settings';
 type SpotForecast = ApiSchemas['SpotForecast'];
 
 const FIRST_FORECAST_POLL_INTERVAL_MS = 3 * SECOND_MS;
-const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
-/** Matches the spot's forecasts for every sport and language. */
+export const FORECAST_QUERY_KEY = ['forecast'];
+
+/** Matches every language. All sports share one entry, which `useSportChangeRefetch` refetches. */
 export function getForecastQueryKey(spotId: string): QueryKey {
-  return ['forecast', spotId];
+  return [...FORECAST_QUERY_KEY, spotId];
 }
 
 function useForecastOptionsBuilder(): (spotId: string) => UseQueryOptions<SpotForecast> {
@@ -31,11 +34,15 @@ function useForecastOptionsBuilder(): (spotId: string) => UseQueryOptions<SpotFo
 
   return (spotId) => ({
     ...CACHE_POLICIES.persisted,
-    queryKey: [...getForecastQueryKey(spotId), sport, language],
+    queryKey: [...getForecastQueryKey(spotId), language],
     queryFn: ({ signal }) => {
-      const params = { path: { id: spotId }, query: { sport, language } };
+      const params = {
+        path: { id: spotId },
+        query: { sport: settingsStore.getState().sport, language },
+      };
       return unwrapResponse(api.GET('/spots/{id}/forecast', { params, signal }));
     },
+    select: (forecast) => selectForecastForSport(forecast, sport),
   });
 }
 
@@ -47,7 +54,7 @@ export function useSpotForecast(spotId: string): UseQueryResult<SpotForecast> {
     refetchInterval: ({ state }) =>
       state.data?.updatedAt === null && state.data.spot.status !== 'catalogue'
         ? FIRST_FORECAST_POLL_INTERVAL_MS
-        : REFRESH_INTERVAL_MS,
+        : FORECAST_REFRESH_INTERVAL_MS,
   });
 }
 
@@ -58,7 +65,7 @@ export function useForecastPrefetch(spotIds: string[]): void {
   useQueries({
     queries: spotIds.map((spotId) => ({
       ...buildOptions(spotId),
-      staleTime: REFRESH_INTERVAL_MS,
+      staleTime: FORECAST_REFRESH_INTERVAL_MS,
       notifyOnChangeProps: [],
     })),
   });

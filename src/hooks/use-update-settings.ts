@@ -1,5 +1,5 @@
 import type { Settings } from '@/domain/settings';
-import { updateSettings } from '@/services/settings-store';
+import { chooseSettings } from '@/services/profile-sync';
 
 import { useErrorToast } from './use-error-toast';
 
@@ -7,6 +7,6 @@ import { useErrorToast } from './use-error-toast';
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const showErrorToast = useErrorToast();
   return (changes) => {
-    updateSettings(changes).catch(showErrorToast);
+    chooseSettings(changes).catch(showErrorToast);
   };
 }

@@ -1,34 +1,48 @@
 import { z } from 'zod';
 
+import { WIND_UNITS } from '@/domain/units';
+
 import { createPersistedStore, type PersistedStore } from './storage/persisted-store';
 
-/** Unsent text by spot id. */
-type DraftStore = PersistedStore<Record<string, string>>;
+const measurementDraftSchema = z.object({
+  unit: z.enum(WIND_UNITS),
+  windText: z.string(),
+  gustText: z.string().optional(),
+  dirDeg: z.number().nullish(),
+  editedAtMs: z.number(),
+});
 
-function createDraftStore(name: string): DraftStore {
+/** Unsent input by spot id. */
+type DraftStore<Draft> = PersistedStore<Record<string, Draft>>;
+
+function createDraftStore<Draft>(name: string, schema: z.ZodType<Draft>): DraftStore<Draft> {
   return createPersistedStore({
     name,
-    schema: z.record(z.string(), z.string()),
+    schema: z.record(z.string(), schema),
     getDefaultState: () => ({}),
   });
 }
 
-export const chatDraftStore = createDraftStore('chat-drafts');
-
-/** A report's speeds are not kept, because an old one would prefill the form. */
-export const noteDraftStore = createDraftStore('report-note-drafts');
+export const chatDraftStore = createDraftStore('chat-drafts', z.string());
+export const noteDraftStore = createDraftStore('report-note-drafts', z.string());
+export const measurementDraftStore = createDraftStore(
+  'report-measurement-drafts',
+  measurementDraftSchema,
+);
 
 /** With full storage the draft stays in memory, so typing and sending still work. */
-export function saveDraft(store: DraftStore, spotId: string, text: string): void {
-  store.saveState({ ...store.getState(), [spotId]: text }).catch(console.warn);
+export function saveDraft<Draft>(store: DraftStore<Draft>, spotId: string, draft: Draft): void {
+  store.saveState({ ...store.getState(), [spotId]: draft }).catch(console.warn);
 }
 
-export function deleteDraft(store: DraftStore, spotId: string): void {
-  const { [spotId]: _deletedText, ...otherDrafts } = store.getState();
+export function deleteDraft<Draft>(store: DraftStore<Draft>, spotId: string): void {
+  const { [spotId]: _deletedDraft, ...otherDrafts } = store.getState();
   store.saveState(otherDrafts).catch(console.warn);
 }
 
 /** Drafts have no owner, because a guest's draft must outlast sign-in. Sign-out clears them. */
 export function clearDrafts(): void {
-  for (const store of [chatDraftStore, noteDraftStore]) store.saveState({}).catch(console.warn);
+  for (const store of [chatDraftStore, noteDraftStore, measurementDraftStore]) {
+    store.saveState({}).catch(console.warn);
+  }
 }

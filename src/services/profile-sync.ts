@@ -6,17 +6,33 @@ import {
   pickProfileSettings,
   type ProfileSettings,
 } from '@/domain/profile-settings';
+import { settingsSchema, type Settings } from '@/domain/settings';
 
-import { type ApiClient, unwrapResponse } from './api/api-client';
+import { unwrapResponse, type ApiClient } from './api/api-client';
 import {
   saveSession,
   saveUserProfile,
-  type Session,
   sessionStore,
+  type Session,
   type UserProfile,
 } from './session-store';
 import { settingsStore, updateSettings } from './settings-store';
+import { createPersistedStore } from './storage/persisted-store';
 import type { TokenStorage } from './token-storage';
+
+/** What a guest has chosen on this device. At sign-in it overrides the account's settings. */
+export const guestChoiceStore = createPersistedStore<Partial<Settings>>({
+  name: 'guest-choices',
+  schema: settingsSchema.partial(),
+  getDefaultState: () => ({}),
+});
+
+/** Applies a choice of the user at once. Rejects with a StorageError when it cannot be written. */
+export async function chooseSettings(changes: Partial<Settings>): Promise<void> {
+  const isGuest = sessionStore.getState().session === null;
+  await updateSettings(changes);
+  if (isGuest) await guestChoiceStore.saveState({ ...guestChoiceStore.getState(), ...changes });
+}
 
 /**
  * The stored profile is the server's last answer, so a setting that differs from it has not been
@@ -27,13 +43,14 @@ export function findUnsentSettings(): Partial<ProfileSettings> | null {
   return session && findChangedSettings(session.user, settingsStore.getState());
 }
 
-/** The account's settings are applied first, or the device's would count as unsent changes. */
+/** The account's settings are applied first, so that only the guest's choices count as unsent. */
 export async function startSyncedSession(
   tokenStorage: TokenStorage,
   session: Session,
 ): Promise<void> {
-  await updateSettings(pickProfileSettings(session.user));
+  await updateSettings({ ...pickProfileSettings(session.user), ...guestChoiceStore.getState() });
   await saveSession(tokenStorage, session);
+  await guestChoiceStore.saveState({});
 }
 
 /** Sends the unsent settings and `language`, and takes everything else from the server. */

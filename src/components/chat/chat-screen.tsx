@@ -1,5 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -83,7 +83,7 @@ export function ChatScreen(): ReactNode {
                 }}
               />
             )}
-            {isOnline ? (
+            {isOnline || !query.data ? (
               <QueryBanner query={query} />
             ) : (
               <Banner tone="offline" title={t('ui.offline')} detail={t('chat.offline')} />

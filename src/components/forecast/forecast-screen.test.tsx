@@ -82,3 +82,19 @@ it('reduces a summary to its warning once a window that it describes has ended',
 
   expect(await screen.findByText('Watch out for thunderstorms.')).toBeOnTheScreen();
 });
+
+it('names the usable times of a window that the tide cuts short', async () => {
+  const { openSpot } = await installForecastApp();
+
+  await openSpot({ spot: STUB_SPOTS.stPeterOrding });
+
+  expect(await screen.findByText('Usable 13:00–15:30')).toBeOnTheScreen();
+});
+
+it("gives no end to a usable tide that lasts beyond the chart's edge", async () => {
+  const { openSpot } = await installForecastApp();
+
+  await openSpot({ spot: STUB_SPOTS.stPeterOrding });
+
+  expect(await screen.findByText('Usable 08:30–15:30, from 20:30')).toBeOnTheScreen();
+});

@@ -1,13 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { GradeDots, ON_GRADE_COLORS } from '@/components/ui/grade-badge';
 import { Icon } from '@/components/ui/icon';
 import { getCircleStyle } from '@/components/ui/surface-styles';
 import { Text } from '@/components/ui/text';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '@/constants/theme';
+import { OPACITIES, RADII, SIZES, SPACING, TEXT_STYLES, type ColorName } from '@/constants/theme';
 import { isWeekend } from '@/domain/local-time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
@@ -20,19 +20,35 @@ interface DayCellProps {
   timeZone: string;
   /** A wide cell spells out the day, the unit and the grade. */
   isWide: boolean;
+  onPress: () => void;
 }
 
-export function DayCell({ date, day, timeZone, isWide }: DayCellProps): ReactNode {
+function getCellColors(day: DayCellProps['day']): { fill: ColorName; color: ColorName } {
+  if (!day?.bestGrade) return { fill: 'card', color: 'textSecondary' };
+  if (day.isUnsafe) return { fill: 'warningSurface', color: 'text' };
+  return { fill: day.bestGrade, color: ON_GRADE_COLORS[day.bestGrade] };
+}
+
+/** Not a screen-reader element: its card describes the whole week. */
+export function DayCell({ date, day, timeZone, isWide, onPress }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDay, formatWeekday, formatWindValue, windUnitLabel } = useFormatters();
-  const { bestGrade = null, peakWindKt = null, noWindowReason, warningTypes = [] } = day ?? {};
-  const color = bestGrade ? ON_GRADE_COLORS[bestGrade] : 'textSecondary';
-  const fillStyle = bestGrade
-    ? { backgroundColor: colors[bestGrade], borderColor: colors.outline }
-    : { borderColor: colors.card };
+  const { bestGrade, isUnsafe, peakWindKt = null, noWindowReason, warningTypes = [] } = day ?? {};
+  const { fill, color } = getCellColors(day);
+  const fillStyle = {
+    backgroundColor: colors[fill],
+    borderColor: bestGrade ? colors.outline : colors.card,
+  };
 
   function renderOutlook(): ReactNode {
+    if (isUnsafe && !isWide) return <Icon icon={TriangleAlert} size={12} />;
+    if (isUnsafe)
+      return (
+        <Text variant="caption" align="center">
+          {t('ui.answers.unsafe')}
+        </Text>
+      );
     if (bestGrade && !isWide) return <GradeDots grade={bestGrade} isCompact />;
     const reason = isWide && noWindowReason ? t(`forecast.reasons.${noWindowReason}`) : '–';
     return (
@@ -43,7 +59,17 @@ export function DayCell({ date, day, timeZone, isWide }: DayCellProps): ReactNod
   }
 
   return (
-    <View style={[styles.cell, isWide && styles.wideCell, fillStyle]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.cell,
+        isWide && styles.wideCell,
+        fillStyle,
+        pressed && styles.pressed,
+      ]}
+    >
       <Text
         variant="caption"
         color={color}
@@ -66,7 +92,7 @@ export function DayCell({ date, day, timeZone, isWide }: DayCellProps): ReactNod
           <Icon icon={TriangleAlert} size={10} color="onWarning" />
         </View>
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -81,6 +107,7 @@ const styles = StyleSheet.create({
   },
   // Not `minWidth`, which Yoga adds to a cell's share of the row and a browser does not.
   wideCell: { flexBasis: 33 },
+  pressed: { opacity: OPACITIES.pressed },
   weekday: { fontWeight: '500' },
   weekend: { fontWeight: '800' },
   wind: { fontWeight: '700', lineHeight: 20 },

@@ -38,10 +38,18 @@ export function FollowCard({ follow, checkInCount }: FollowCardProps): ReactNode
   const occupancyText = checkInCount !== null && t('home.checkInCount', { count: checkInCount });
   const statusText = status !== 'current' && t(`home.${status}.card`);
 
+  function describeOutlook({
+    isUnsafe,
+    bestGrade,
+    noWindowReason,
+  }: ApiSchemas['ForecastDay']): string {
+    if (isUnsafe) return t('ui.answers.unsafe');
+    if (bestGrade) return t(`ui.grades.${bestGrade}`);
+    return noWindowReason ? t(`forecast.reasons.${noWindowReason}`) : t('ui.answers.ungraded');
+  }
+
   function describeDay(day: ApiSchemas['ForecastDay']): string {
-    const outlook = day.bestGrade
-      ? t(`ui.grades.${day.bestGrade}`)
-      : t(`forecast.reasons.${day.noWindowReason ?? 'no_data'}`);
+    const outlook = describeOutlook(day);
     const wind = day.peakWindKt === null ? [] : [formatWind(day.peakWindKt)];
     const warnings = day.warningTypes.map((type) => t(`forecast.warnings.${type}`));
     return `${formatDay(day.date, spot.timeZone)}: ${[outlook, ...wind, ...warnings].join(', ')}`;
@@ -57,6 +65,9 @@ export function FollowCard({ follow, checkInCount }: FollowCardProps): ReactNode
       day={days.find((day) => day.date === date)}
       timeZone={spot.timeZone}
       isWide={index < WIDE_CELL_COUNT}
+      onPress={() => {
+        openSpot(spot.id, date);
+      }}
     />
   ));
   const cellRows = isLargeText

@@ -13,6 +13,7 @@ import { openSearch } from '@/services/navigation';
 
 import { FollowCard } from './follow-card';
 import { LockedFollows } from './locked-follows';
+import { PopularSpots } from './popular-spots';
 
 /** Bounds the background requests and the storage of a Pro user with many follows. */
 const MAX_PREFETCH_COUNT = 10;
@@ -40,6 +41,7 @@ export function FollowList({ followList, hasUpdateFailed }: FollowListProps): Re
         />
       ))}
       <LockedFollows follows={followList.follows.filter(({ isLocked }) => isLocked)} />
+      <PopularSpots followedSpotIds={spotIds} />
       {/* These two rows also separate the ad from the warning marks on the cards. */}
       <Button
         variant="secondary"

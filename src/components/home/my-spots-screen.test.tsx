@@ -24,6 +24,35 @@ describe('Home', () => {
     expect(await findTorboleCard()).toBeOnTheScreen();
   });
 
+  it('keeps suggesting the popular spots that are not followed', async () => {
+    const app = await installWithFollows(torbole);
+
+    await app.launchApp();
+
+    expect(await screen.findByRole('button', { name: 'Follow Walchensee' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Unfollow Torbole' })).not.toBeOnTheScreen();
+  });
+
+  it('opens the day of a tapped cell', async () => {
+    const app = await installWithFollows(torbole);
+    await app.launchApp();
+
+    fireEvent.press(await screen.findByText('Tomorrow'));
+
+    expect(await screen.findByText('Wind tomorrow')).toBeOnTheScreen();
+  });
+
+  it('shows "Not safe" instead of the grade of an unsafe day', async () => {
+    const { state, launchApp } = await installWithFollows(torbole);
+    const [today] = state.getForecast(torbole.id, 'windsurf').days;
+    state.forecastOverrides.days = [{ ...today, bestGrade: 'fair', isUnsafe: true }];
+
+    await launchApp();
+
+    expect(await findTorboleCard()).toHaveAccessibleName(/Today: Not safe/);
+    expect(screen.getByText('Not safe')).toBeOnTheScreen();
+  });
+
   it('opens one Spot screen for a double tap', async () => {
     const app = await installWithFollows(torbole);
     await app.launchApp();

@@ -13,7 +13,7 @@ import { useFollows } from '@/hooks/use-follows';
 import { useNowMs } from '@/hooks/use-now-ms';
 
 import { FollowList } from './follow-list';
-import { type Outlook, OutlookCard } from './outlook-card';
+import { OutlookCard, type Outlook } from './outlook-card';
 import { PopularSpots } from './popular-spots';
 
 function getOutlookScene(outlook: Outlook): SceneSpec {
@@ -47,7 +47,7 @@ export function MySpotsScreen(): ReactNode {
       <OutlookCard outlook={outlook} query={query} />
       <FeedbackPrompts knownSpots={query.data.follows.map(({ spot }) => spot)} />
       {outlook.kind === 'empty' ? (
-        <PopularSpots />
+        <PopularSpots followedSpotIds={[]} />
       ) : (
         <FollowList followList={query.data} hasUpdateFailed={query.isError} />
       )}

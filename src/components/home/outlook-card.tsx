@@ -73,6 +73,7 @@ export function OutlookCard({
         />
       );
     case 'pending':
+    case 'ungraded':
       return <EmptyState {...texts} scene={null} />;
   }
 }

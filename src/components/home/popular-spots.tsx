@@ -7,10 +7,20 @@ import { useSpotSearch } from '@/hooks/use-spot-search';
 
 import { SpotFollowRow } from './spot-follow-row';
 
-export function PopularSpots(): ReactNode {
+const SUGGESTION_COUNT = 4;
+/** Suggestions end at the free plan's follow limit. */
+const MAX_FOLLOW_COUNT = 3;
+
+export function PopularSpots({ followedSpotIds }: { followedSpotIds: string[] }): ReactNode {
   const { t } = useTranslation();
-  const { data: spots = [] } = useSpotSearch({ status: 'ready', sort: 'popular', limit: 4 });
-  if (spots.length === 0) return null;
+  const isEnabled = followedSpotIds.length < MAX_FOLLOW_COUNT;
+  const { data = [] } = useSpotSearch(
+    { status: 'ready', sort: 'popular', limit: SUGGESTION_COUNT },
+    { isEnabled },
+  );
+  const spots = data.filter(({ id }) => !followedSpotIds.includes(id));
+
+  if (!isEnabled || spots.length === 0) return null;
 
   return (
     <>

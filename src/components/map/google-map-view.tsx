@@ -18,6 +18,7 @@ import {
   type MapBounds,
   type Position,
 } from '@/domain/map-bounds';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useTheme } from '@/hooks/use-theme';
 import type { SizedMapViewProps } from '@/services/map-view';
 
@@ -49,14 +50,7 @@ function convertToRegion(bounds: MapBounds): Region {
  * view has been drawn. A different look therefore needs a different `key`.
  */
 function StaticMarker(props: MapMarkerProps): ReactNode {
-  const [isTracking, setIsTracking] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(setIsTracking, VIEW_TRACKING_DURATION_MS, false);
-    return () => {
-      clearTimeout(timer);
-    };
-  }, []);
+  const isTracking = !useHasElapsed(VIEW_TRACKING_DURATION_MS);
 
   return <Marker {...props} tracksViewChanges={isTracking} />;
 }

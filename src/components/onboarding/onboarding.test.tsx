@@ -1,8 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { device } from '../../../test/fake-device';
-import { pressButton } from '../../../test/press-button';
 import { renderApp } from '../../../test/render-app';
+
+/** A step ignores presses at first, so this repeats the press until the step has closed. */
+async function completeStep(buttonName: string) {
+  const button = await screen.findByRole('button', { name: buttonName });
+  await waitFor(() => {
+    fireEvent.press(button);
+    expect(screen.queryByRole('button', { name: buttonName }) === button).toBe(false);
+  });
+}
+
+it('ignores the second half of a double tap on a step that has just opened', async () => {
+  const { getRoute } = await renderApp({ settings: null });
+
+  act(() => router.navigate('/onboarding/sport'));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(getRoute()).toBe('/onboarding/sport');
+});
 
 it.each(['/settings', '/spot/1', '/spot-detail/history', '/blocked-users'])(
   'opens a new installation on the disclaimer from a link to %s',
@@ -15,12 +33,12 @@ it.each(['/settings', '/spot/1', '/spot-detail/history', '/blocked-users'])(
 
 it('keeps the chosen sport and unit after a restart', async () => {
   const { launchApp } = await renderApp({ settings: null });
-  await pressButton('I understand');
+  await completeStep('I understand');
   fireEvent.press(screen.getByRole('radio', { name: /Kitesurf/ }));
-  await pressButton('Continue');
+  await completeStep('Continue');
   fireEvent.press(screen.getByRole('radio', { name: 'Beaufort' }));
-  await pressButton('Continue');
-  await pressButton('Not now');
+  await completeStep('Continue');
+  await completeStep('Not now');
 
   await launchApp('/settings');
 
@@ -32,7 +50,7 @@ it('leads to Home when the location permission is denied', async () => {
   device.position = null;
   await renderApp({ route: '/onboarding/location', settings: null });
 
-  await pressButton('Use my location');
+  await completeStep('Use my location');
 
   expect(await screen.findByRole('tab', { name: 'My spots' })).toBeSelected();
 });

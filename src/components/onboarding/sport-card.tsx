@@ -9,15 +9,14 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import type { SceneSpec } from '@/domain/scene';
-import type { Sport } from '@/domain/sport';
+import { SPORT_THRESHOLDS_KT, type Sport } from '@/domain/sport';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
 
-/** The server applies the thresholds. These copies let onboarding work without a connection. */
-const SPORT_PREVIEWS: Record<Sport, { thresholdKt: number; scene: SceneSpec }> = {
-  windsurf: { thresholdKt: 14, scene: { sky: 'clear', waterType: 'lake', otter: 'windsurf' } },
-  kitesurf: { thresholdKt: 12, scene: { sky: 'cloudy', waterType: 'sea', otter: 'kitesurf' } },
-  wingfoil: { thresholdKt: 11, scene: { sky: 'clear', waterType: 'lake', otter: 'wingfoil' } },
+const SPORT_SCENES: Record<Sport, SceneSpec> = {
+  windsurf: { sky: 'clear', waterType: 'lake', otter: 'windsurf' },
+  kitesurf: { sky: 'cloudy', waterType: 'sea', otter: 'kitesurf' },
+  wingfoil: { sky: 'clear', waterType: 'lake', otter: 'wingfoil' },
 };
 
 /** Keeps the third card in view on a short screen. */
@@ -34,7 +33,6 @@ export function SportCard({ sport, isSelected, onSelect }: SportCardProps): Reac
   const { colors } = useTheme();
   const { formatWind } = useFormatters();
   const { height } = useWindowDimensions();
-  const { thresholdKt, scene } = SPORT_PREVIEWS[sport];
 
   return (
     <PressableCard
@@ -46,7 +44,7 @@ export function SportCard({ sport, isSelected, onSelect }: SportCardProps): Reac
       }}
     >
       <Scene
-        scene={scene}
+        scene={SPORT_SCENES[sport]}
         height={Math.round(height * SCENE_HEIGHT_FRACTION)}
         isAnimated={isSelected}
       />
@@ -56,7 +54,7 @@ export function SportCard({ sport, isSelected, onSelect }: SportCardProps): Reac
             {t(`common.sports.${sport}`)}
           </Text>
           <Text variant="note" color={isSelected ? 'onAccent' : 'textSecondary'}>
-            {t('onboarding.sport.threshold', { wind: formatWind(thresholdKt) })}
+            {t('onboarding.sport.threshold', { wind: formatWind(SPORT_THRESHOLDS_KT[sport]) })}
           </Text>
         </View>
         {isSelected ? (

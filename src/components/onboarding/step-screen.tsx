@@ -6,9 +6,12 @@ import { StepProgress } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/theme';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { goBack } from '@/services/navigation';
 
 const STEP_COUNT = 4;
+/** Every step has its button in the same position, so a double tap would otherwise skip a step. */
+const FOOTER_INPUT_DELAY_MS = 500;
 
 interface StepScreenProps {
   /** Counted from 1. */
@@ -27,6 +30,7 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactNode {
   const { t } = useTranslation();
+  const isFooterEnabled = useHasElapsed(FOOTER_INPUT_DELAY_MS);
   const isFirstStep = stepNumber === 1;
 
   return (
@@ -42,7 +46,7 @@ export function StepScreen({
           {t('onboarding.progress', { stepNumber, stepCount: STEP_COUNT })}
         </Text>
       }
-      footer={footer}
+      footer={<View style={[styles.footer, !isFooterEnabled && styles.inert]}>{footer}</View>}
     >
       <View style={styles.texts}>
         <Text role="heading" variant="display">
@@ -57,6 +61,8 @@ export function StepScreen({
 
 const styles = StyleSheet.create({
   backButtonSpace: { marginLeft: SIZES.touchTarget + SPACING.xl },
+  footer: { gap: SPACING.xs },
+  inert: { pointerEvents: 'none' },
   counter: { minWidth: SIZES.touchTarget },
   texts: { gap: SPACING.xs, marginVertical: SPACING.xs },
 });

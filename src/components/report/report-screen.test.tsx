@@ -82,6 +82,26 @@ describe('form', () => {
     expect(state.reports).toMatchObject([{ windKt: 14.6, dirDeg: 0, note: 'Choppy' }]);
   });
 
+  it.each([
+    ['2027-07-15T08:00:00Z', '18'],
+    ['2027-07-15T08:15:00Z', ''],
+  ])(
+    'at %s restores a draft of 07:41 with its note and the speed "%s"',
+    async (time, expectedSpeed) => {
+      const { launchApp } = await openReportTab();
+      await pressRadio('18 knots');
+      await pressButton('Add a note');
+      fireEvent.changeText(screen.getByLabelText('Note'), 'Choppy');
+      await pressButton('Back');
+
+      setClock(time);
+      await launchApp(route);
+
+      expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Choppy');
+      expect(screen.getByLabelText('Wind in knots')).toHaveDisplayValue(expectedSpeed);
+    },
+  );
+
   it('keeps the input when the report cannot be stored', async () => {
     await openReportTab();
     jest.spyOn(console, 'warn').mockReturnValue();

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { testIdentitySignIn } from '../../../dev/test-identity-sign-in';
-import { pressButton } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-button';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 import { completeSignIn, enterCode, submitEmail } from '../../../test/sign-in';
 
@@ -14,12 +14,22 @@ async function openSignIn(options = {}) {
 }
 
 describe('Sign-in screen', () => {
-  it("returns to the previous screen with an existing account's settings", async () => {
+  it("replaces settings that the guest did not choose with the account's", async () => {
     await openSignIn({ settings: { windUnit: 'bft' } });
 
     await completeSignIn('rider@whitecap.test');
 
     expect(await screen.findByRole('radio', { name: 'knots' })).toBeChecked();
+  });
+
+  it('sends a sport that the guest chose to an existing account', async () => {
+    const { state } = await renderApp({ route: '/settings' });
+    await pressRadio('Kitesurf');
+
+    await pressButton(/^Sign in/);
+    await completeSignIn('rider@whitecap.test');
+
+    await waitFor(() => expect(state.users[0].sport).toBe('kitesurf'));
   });
 
   it("creates an account with the typed name and the phone's settings", async () => {

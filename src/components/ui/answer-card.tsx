@@ -14,7 +14,7 @@ import { Icon } from './icon';
 import { RangeText } from './range-text';
 import { Text } from './text';
 
-export type Answer = Grade | 'noWindow' | 'unsafe';
+export type Answer = Grade | 'noWindow' | 'ungraded' | 'unsafe';
 
 interface AnswerCardProps {
   answer: Answer;
@@ -67,7 +67,7 @@ export function AnswerCard({
 }
 
 function getBandColors(answer: Answer): { fill: ColorName; text: ColorName } {
-  if (answer === 'noWindow') return { fill: 'inset', text: 'text' };
+  if (answer === 'noWindow' || answer === 'ungraded') return { fill: 'inset', text: 'text' };
   if (answer === 'unsafe') return { fill: 'warning', text: 'onWarning' };
   return { fill: answer, text: ON_GRADE_COLORS[answer] };
 }
@@ -76,7 +76,7 @@ function AnswerBand({ answer, tag }: Pick<AnswerCardProps, 'answer' | 'tag'>): R
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fill, text } = getBandColors(answer);
-  const isGrade = answer !== 'noWindow' && answer !== 'unsafe';
+  const isGrade = answer !== 'noWindow' && answer !== 'ungraded' && answer !== 'unsafe';
 
   return (
     <View style={[styles.band, { backgroundColor: colors[fill], borderColor: colors.outline }]}>

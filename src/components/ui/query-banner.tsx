@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@/domain/local-time';
 import { useAppLocale } from '@/hooks/use-app-locale';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNowMs } from '@/hooks/use-now-ms';
 import { isNetworkError, isRateLimitError } from '@/services/api/api-error';
@@ -51,23 +52,18 @@ export function QueryBanner({ query }: { query: QueryStatus }): ReactNode {
   if (!isFetching) return null;
 
   return (
-    <Delayed delayMs={SLOW_FETCH_THRESHOLD_MS}>
+    <DelayedContent delayMs={SLOW_FETCH_THRESHOLD_MS}>
       <Banner tone="info" title={t('ui.updating')} detail={detail} isBusy />
-    </Delayed>
+    </DelayedContent>
   );
 }
 
-function Delayed({ delayMs, children }: { delayMs: number; children: ReactNode }): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      setIsVisible(true);
-    }, delayMs);
-    return () => {
-      clearTimeout(timer);
-    };
-  }, [delayMs]);
-
-  return isVisible ? children : null;
+function DelayedContent({
+  delayMs,
+  children,
+}: {
+  delayMs: number;
+  children: ReactNode;
+}): ReactNode {
+  return useHasElapsed(delayMs) ? children : null;
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { useId, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -16,6 +16,8 @@ import { getOutlineStyle } from './surface-styles';
 import { Text } from './text';
 
 const SCRIM_FADE_HEIGHT = 16;
+const MAX_LABEL_FONT_SCALE = 1.15;
+const LABEL_CHARACTER_WIDTH = 6;
 
 type TabRoute = BottomTabBarProps['state']['routes'][number];
 
@@ -26,9 +28,20 @@ export function createTabIcon(icon: LucideIcon): (state: { focused: boolean }) =
   };
 }
 
+/** Tabs have equal widths while the longest title fits, and otherwise follow their titles. */
+function useHasEqualTabs(titles: string[]): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const tabWidth = (width - 2 * (SPACING.gutter + SIZES.outline + SPACING.xs)) / titles.length;
+  const characterWidth = LABEL_CHARACTER_WIDTH * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  return titles.every((title) => title.length * characterWidth + 2 * SPACING.xs <= tabWidth);
+}
+
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const bottomOffset = useTabBarOffset();
+  const hasEqualTabs = useHasEqualTabs(
+    Object.values(descriptors).map(({ options }) => options.title ?? ''),
+  );
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function selectTab(route: TabRoute, isSelected: boolean): void {
@@ -63,6 +76,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 }}
                 style={({ pressed }) => [
                   styles.tab,
+                  hasEqualTabs && styles.equalTab,
                   { backgroundColor: isSelected ? colors.accent : colors.tabBar },
                   pressed && styles.pressed,
                 ]}
@@ -72,7 +86,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                   variant="caption"
                   color={color}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.15}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 >
                   {options?.title}
                 </Text>
@@ -124,5 +138,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.capsule,
   },
+  equalTab: { flexBasis: 0 },
   pressed: { opacity: OPACITIES.pressed },
 });

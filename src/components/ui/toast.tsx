@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { ToastContext, type ToastContent } from '@/hooks/use-toast';
 
@@ -46,14 +46,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-/** Sits at the top, where neither the keyboard nor the tab bar covers it. */
+/** Sits under the header's buttons, where neither the keyboard nor the tab bar covers it. */
 function Toast({ tone, message }: ToastContent): ReactNode {
   const insets = useSafeAreaInsets();
   const { icon, fill, color, role } = TONES[tone];
   useAnnouncement(message);
 
   return (
-    <View style={[styles.overlay, { top: insets.top + SPACING.md }]}>
+    <View
+      style={[styles.overlay, { top: Math.max(insets.top, SPACING.xl) + SIZES.field + SPACING.md }]}
+    >
       <Column>
         <SlideIn initialOffsetY={-SPACING.section}>
           <Card accessible role={role} style={styles.toast}>

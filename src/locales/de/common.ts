@@ -59,5 +59,8 @@ export const common: typeof english = {
     hours: 'vor {{count}} Std.',
     days_one: 'vor {{count}} Tag',
     days_other: 'vor {{count}} Tagen',
+    weeks: 'vor {{count}} Wochen',
+    months: 'vor {{count}} Monaten',
+    years: 'vor {{count}} Jahren',
   },
 };

@@ -29,6 +29,11 @@ export const home: typeof english = {
     message: 'Die erste Vorhersage ist unterwegs. Sie erscheint hier von selbst.',
     card: 'Die erste Vorhersage ist unterwegs.',
   },
+  ungraded: {
+    title: 'Noch nicht eingestuft',
+    message:
+      'Der Wind gilt auch für deinen neuen Sport. Die Fenster dazu kommen mit der nächsten Aktualisierung.',
+  },
   expired: {
     title: 'Deine Vorhersagen sind abgelaufen',
     message:

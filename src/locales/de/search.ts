@@ -37,7 +37,7 @@ export const search: typeof english = {
   add: {
     title: '{{name}} wartet auf dich',
     message:
-      'Hier gibt es noch keine Vorhersage. Füge den Spot hinzu und du hast in höchstens zwei Minuten eine Schätzung. Jede Windmeldung macht sie besser.',
+      'Bisher gibt es hier höchstens eine grobe Schätzung. Füge den Spot hinzu: Dann wird er stündlich berechnet und lernt aus jeder Windmeldung.',
     action: 'Spot hinzufügen',
     cancel: 'Jetzt nicht',
   },

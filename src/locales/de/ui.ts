@@ -2,7 +2,7 @@ import type { ui as englishUi } from '../en/ui';
 
 export const ui: typeof englishUi = {
   grades: { fair: 'Okay', good: 'Gut', great: 'Super', epic: 'Episch' },
-  answers: { noWindow: 'Kein Fenster', unsafe: 'Gefährlich' },
+  answers: { noWindow: 'Kein Fenster', ungraded: 'Noch offen', unsafe: 'Gefährlich' },
   clear: 'Leeren',
   dismiss: 'Ausblenden',
   loading: 'Lädt',

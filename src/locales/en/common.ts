@@ -57,5 +57,8 @@ export const common = {
     hours: '{{count}} h ago',
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
+    weeks: '{{count}} weeks ago',
+    months: '{{count}} months ago',
+    years: '{{count}} years ago',
   },
 };

@@ -22,6 +22,10 @@ export const home = {
     message: 'The first forecast is on its way. It will appear here by itself.',
     card: 'The first forecast is on its way.',
   },
+  ungraded: {
+    title: 'Not graded yet',
+    message: 'The wind is the same for your new sport. Its windows come with the next update.',
+  },
   expired: {
     title: 'Your forecasts have expired',
     message: 'They’re more than 48 hours old, too old to plan by. Update them to see the grades.',

@@ -40,7 +40,7 @@ export const search = {
   add: {
     title: 'Be first at {{name}}',
     message:
-      'There’s no forecast here yet. Add the spot and you’ll have an estimate within two minutes. Every wind report makes it better.',
+      'So far this spot has a rough estimate at most. Add it for hourly updates and a forecast that learns from every wind report.',
     action: 'Add spot',
     cancel: 'Not now',
   },

@@ -1,6 +1,6 @@
 export const ui = {
   grades: { fair: 'Fair', good: 'Good', great: 'Great', epic: 'Epic' },
-  answers: { noWindow: 'No window', unsafe: 'Not safe' },
+  answers: { noWindow: 'No window', ungraded: 'Not graded', unsafe: 'Not safe' },
   clear: 'Clear',
   dismiss: 'Dismiss',
   loading: 'Loading',

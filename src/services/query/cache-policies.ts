@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@/domain/time';
+
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isPersisted?: boolean; isUserScoped?: boolean };
@@ -12,3 +14,6 @@ export const CACHE_POLICIES = {
   user: { meta: { isUserScoped: true } },
   persistedUser: { gcTime: Infinity, meta: { isPersisted: true, isUserScoped: true } },
 };
+
+/** For responses that contain forecasts, which the server recomputes hourly. */
+export const FORECAST_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import { chatDraftStore, noteDraftStore } from '@/services/draft-stores';
+import { chatDraftStore, measurementDraftStore, noteDraftStore } from '@/services/draft-stores';
 
 import { memoryAsyncStorage } from '../../../test/memory-async-storage';
 import { unacknowledgedStore } from '../alerts/alert-delivery';
@@ -6,6 +6,7 @@ import { alertGradeStore } from '../alerts/alert-grade-store';
 import { unsentMessageStore } from '../chat/unsent-message-store';
 import { getDeviceId } from '../device-id';
 import { unfinishedPurchaseStore } from '../pro-purchase';
+import { guestChoiceStore } from '../profile-sync';
 import { checkInRecordStore, promptScheduleStore } from '../reports/prompt-stores';
 import { reportQueueStore } from '../reports/report-queue';
 import { profileStore } from '../session-store';
@@ -31,6 +32,7 @@ const RELEASE_1_0_0_ENTRIES = {
     },
   ],
   'store:device-id': '9b1deb4d-3b7d-4bad-9bdd-2b0d7b3dcb6d',
+  'store:guest-choices': { sport: 'wingfoil' },
   'store:profile': {
     id: USER_ID,
     email: 'nina@whitecap.test',
@@ -42,6 +44,9 @@ const RELEASE_1_0_0_ENTRIES = {
     windUnit: 'kmh',
     tempUnit: 'c',
     theme: 'light',
+  },
+  'store:report-measurement-drafts': {
+    [SPOT_ID]: { unit: 'ms', windText: '7,5', dirDeg: 180, editedAtMs: 1815649200000 },
   },
   'store:report-note-drafts': { [SPOT_ID]: 'Choppy' },
   'store:report-queue': [
@@ -110,7 +115,9 @@ it('restores every value that release 1.0.0 stored', async () => {
     'store:chat-drafts': chatDraftStore.getState(),
     'store:check-in-records': checkInRecordStore.getState(),
     'store:device-id': getDeviceId(),
+    'store:guest-choices': guestChoiceStore.getState(),
     'store:profile': profileStore.getState(),
+    'store:report-measurement-drafts': measurementDraftStore.getState(),
     'store:report-note-drafts': noteDraftStore.getState(),
     'store:report-queue': reportQueueStore.getState(),
     'store:settings': settingsStore.getState(),

@@ -18,14 +18,20 @@ export function useSlotTexts({ timeMs, hour, window }: HourSlot, timeZone: strin
   const { formatTimeOfDay, formatHourRange, formatShortTemp, formatDecimal } = useFormatters();
   const { tempC = null, tideM = null, exclusionReason } = hour ?? {};
 
+  function describeStatus(): string {
+    if (window) {
+      return t('forecast.chart.inWindow', {
+        hours: formatHourRange(window.start, window.end, timeZone),
+        grade: t(getWindowLabelKey(window)),
+      });
+    }
+    if (exclusionReason === null) return t('ui.answers.ungraded');
+    return t(`forecast.chart.exclusions.${exclusionReason ?? 'no_data'}`);
+  }
+
   return {
     time: formatTimeOfDay(timeMs, timeZone),
-    status: window
-      ? t('forecast.chart.inWindow', {
-          hours: formatHourRange(window.start, window.end, timeZone),
-          grade: t(getWindowLabelKey(window)),
-        })
-      : t(`forecast.chart.exclusions.${exclusionReason ?? 'no_data'}`),
+    status: describeStatus(),
     temperature: tempC === null ? null : formatShortTemp(tempC),
     tide: tideM === null ? null : t('forecast.tide.height', { height: formatDecimal(tideM) }),
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countDaysBetween, getLocalDate } from '@/domain/local-time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNowMs } from '@/hooks/use-now-ms';
+import { isDayUngraded } from '@/services/query/sport-selectors';
 
 import type { DayForecast } from '../day-forecast';
 import { getWindowLabelKey } from '../window-label';
@@ -22,6 +23,8 @@ export function useDayTexts(day: DayForecast, timeZone: string): DayTexts {
         Math.max(...windows.map(({ maxWindKt }) => maxWindKt)),
       );
     }
+    if (isDayUngraded(day) && peakWindKt !== null)
+      return t('forecast.days.peak', { speed: formatWind(peakWindKt) });
     if (noWindowReason === 'too_light' && peakWindKt !== null)
       return t('forecast.days.tooLight', { speed: formatWind(peakWindKt) });
     if (noWindowReason === 'after_dark') return t('forecast.days.afterDark');
@@ -36,17 +39,18 @@ export function useDayTexts(day: DayForecast, timeZone: string): DayTexts {
   );
   const warnings = day.warningTypes.map((type) => t(`forecast.warnings.${type}`));
   const wind = describeWind();
+  const noWindowText = t(isDayUngraded(day) ? 'ui.answers.ungraded' : 'ui.answers.noWindow');
 
   return {
     name: isAfterTomorrow
       ? t('forecast.days.name', { weekday: shortName, dayOfMonth: new Date(day.date).getUTCDate() })
       : shortName,
-    hours: ranges.join(', ') || t('ui.answers.noWindow'),
+    hours: ranges.join(', ') || noWindowText,
     wind,
     warnings: warnings.join(', '),
     accessibilityLabel: [
       formatDay(day.date, timeZone),
-      gradedRanges.join(', ') || t('ui.answers.noWindow'),
+      gradedRanges.join(', ') || noWindowText,
       wind,
       ...warnings,
       t(`forecast.confidence.${day.confidence}`),

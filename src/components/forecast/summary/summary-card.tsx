@@ -5,6 +5,7 @@ import { AnswerCard, type Answer } from '@/components/ui/answer-card';
 import { getEpochMs } from '@/domain/time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useNowMs } from '@/hooks/use-now-ms';
+import { isDayUngraded } from '@/services/query/sport-selectors';
 
 import {
   findAlternativeWindow,
@@ -14,6 +15,7 @@ import {
 } from '../day-forecast';
 import type { SessionWindow, SpotForecast } from '../forecast-types';
 import { AlternativeButton } from './alternative-button';
+import { TideNotice } from './tide-notice';
 import { WarningList } from './warning-list';
 import { WindowMetrics } from './window-metrics';
 
@@ -41,12 +43,27 @@ function getSummaryText({ summary, windows }: DayForecast, nowMs: number): strin
 
 export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatHourRange } = useFormatters();
+  const { formatDay, formatHourRange, formatWind } = useFormatters();
   const nowMs = useNowMs();
   const { timeZone } = forecast.spot;
   const window = day.featuredWindow;
   const hasEnded = window !== undefined && hasWindowEnded(window, nowMs);
   const dayName = formatDay(day.date, timeZone);
+  const warningList = <WarningList warnings={day.warnings} timeZone={timeZone} />;
+
+  if (isDayUngraded(day)) {
+    return (
+      <AnswerCard
+        answer="ungraded"
+        tag={t(`common.sports.${forecast.sport}`)}
+        title={day.peakWindKt === null ? dayName : `${dayName}, ${formatWind(day.peakWindKt)}`}
+        message={t('home.ungraded.message')}
+      >
+        {warningList}
+      </AnswerCard>
+    );
+  }
+
   const title = window
     ? `${dayName}, ${formatHourRange(window.start, window.end, timeZone)}`
     : t(`forecast.noWindowTitles.${day.noWindowReason ?? 'no_data'}`, { day: dayName });
@@ -59,11 +76,10 @@ export function SummaryCard({ forecast, days, day, onSelectDate }: SummaryCardPr
       message={getSummaryText(day, nowMs)}
       footer={window && <WindowMetrics window={window} day={day} />}
     >
-      <WarningList
-        warnings={day.warnings}
-        tideFit={window?.isSafe ? window.tideFit : null}
-        timeZone={timeZone}
-      />
+      {warningList}
+      {window?.isSafe && forecast.tide && (
+        <TideNotice window={window} day={day} tide={forecast.tide} timeZone={timeZone} />
+      )}
       {(!window || !isWindowRideable(window) || hasEnded) && (
         <AlternativeButton
           window={findAlternativeWindow(days, day.date, nowMs)}

@@ -25,10 +25,12 @@ export function WindowMetrics({
   const { formatWindValue, windUnitLabel, formatDecimal, formatShortTemp } = useFormatters();
   const { bodyWeightKg } = useSettings();
   const gearSize = suggestGearSize(window, bodyWeightKg);
+  const isHalfWidth = gearSize !== null;
 
   return (
     <View style={[styles.metrics, { backgroundColor: colors.separator }]}>
       <Metric
+        isHalfWidth={isHalfWidth}
         label={t('forecast.metrics.wind')}
         note={t('forecast.metrics.gustsTo', { speed: formatWindValue(window.maxGustKt) })}
       >
@@ -38,13 +40,15 @@ export function WindowMetrics({
         />
       </Metric>
       <Metric
+        isHalfWidth={isHalfWidth}
         label={t('forecast.metrics.direction')}
         note={window.shoreAngle && t(`forecast.shoreAngles.${window.shoreAngle}`)}
       >
         <DirectionValue dirDeg={window.dirDeg} />
       </Metric>
-      {gearSize && bodyWeightKg !== null ? (
+      {gearSize && bodyWeightKg !== null && (
         <Metric
+          isHalfWidth={isHalfWidth}
           label={t(`forecast.gear.${window.sport}`)}
           note={t('forecast.gear.guide', { weight: formatDecimal(bodyWeightKg, 0) })}
         >
@@ -53,14 +57,14 @@ export function WindowMetrics({
             unit="m²"
           />
         </Metric>
-      ) : (
-        <Metric
-          label={t('forecast.metrics.air')}
-          note={window.sky && t(`forecast.skies.${window.sky}`)}
-        >
-          <MetricValue value={day.maxTempC === null ? null : formatShortTemp(day.maxTempC)} />
-        </Metric>
       )}
+      <Metric
+        isHalfWidth={isHalfWidth}
+        label={t('forecast.metrics.air')}
+        note={window.sky && t(`forecast.skies.${window.sky}`)}
+      >
+        <MetricValue value={day.maxTempC === null ? null : formatShortTemp(day.maxTempC)} />
+      </Metric>
     </View>
   );
 }
@@ -68,14 +72,18 @@ export function WindowMetrics({
 interface MetricProps {
   label: string;
   note: string | null;
+  isHalfWidth: boolean;
   children: ReactNode;
 }
 
-function Metric({ label, note, children }: MetricProps): ReactNode {
+function Metric({ label, note, isHalfWidth, children }: MetricProps): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <View accessible style={[styles.metric, { backgroundColor: colors.card }]}>
+    <View
+      accessible
+      style={[styles.metric, isHalfWidth && styles.halfWidth, { backgroundColor: colors.card }]}
+    >
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
@@ -102,4 +110,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.xs,
   },
+  halfWidth: { flexBasis: '40%' },
 });

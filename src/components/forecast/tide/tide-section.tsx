@@ -9,6 +9,7 @@ import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { describeTideRange } from '@/domain/tide-range-text';
+import type { TimeSpan } from '@/domain/time-axis';
 import { useFormatters } from '@/hooks/use-formatters';
 
 import type { CursorProps } from '../chart/cursor-store';
@@ -26,9 +27,17 @@ export function TideSection({
   const curve = buildTideCurve(day, tide);
   if (curve.points.length < 2) return null;
 
-  const usableTimes = curve.usableSpans
-    .map(({ startMs, endMs }) => formatTimeRange(startMs, endMs, timeZone))
-    .join(', ');
+  /** Omits an end that lies on the chart's edge, where the tide is still usable. */
+  function describeSpan({ startMs, endMs }: TimeSpan): string {
+    const hasStart = startMs > day.axis.startMs;
+    const hasEnd = endMs < day.axis.endMs;
+    if (hasStart && hasEnd) return formatTimeRange(startMs, endMs, timeZone);
+    if (hasStart) return t('forecast.tide.from', { time: formatTimeOfDay(startMs, timeZone) });
+    if (hasEnd) return t('forecast.tide.until', { time: formatTimeOfDay(endMs, timeZone) });
+    return t('forecast.tide.allDay');
+  }
+
+  const usableTimes = curve.usableSpans.map(describeSpan).join(', ');
   const spokenExtremes = curve.extremes.map(({ type, timeMs, heightM }) =>
     t(`forecast.tide.spoken.${type}`, {
       time: formatTimeOfDay(timeMs, timeZone),
