@@ -35,29 +35,31 @@ test('check 12: deleting my data signs me out and removes my check-in and follow
   await expect(page.getByText('Follow your first spot')).toBeVisible();
 });
 
-test("a new account keeps the guest's spots and gives its settings to a second device", async ({
-  page,
-  device,
-  secondDevice,
-  server,
-  t,
-}) => {
-  await device.followSpots('torbole');
-  await device.openApp('/sign-in', { windUnit: 'bft' });
-  await completeSignIn({ page, server, t }, 'jo@whitecap.test');
-  await page.getByRole('textbox', { name: 'Display name' }).fill('Jo');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page).toHaveURL('/');
+test.describe('a second device that signs in to a new account', () => {
+  test.beforeEach(async ({ page, device, secondDevice, server, t }) => {
+    await device.followSpots('torbole');
+    await device.openApp('/sign-in', { windUnit: 'bft' });
+    await completeSignIn({ page, server, t }, 'jo@whitecap.test');
+    await page.getByRole('textbox', { name: 'Display name' }).fill('Jo');
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await expect(page).toHaveURL('/');
 
-  const secondPage = secondDevice.page;
-  await secondDevice.openApp('/settings', { windUnit: 'kt' });
-  await secondPage.getByRole('button', { name: 'Sign in' }).first().click();
-  await completeSignIn({ page: secondPage, server, t }, 'jo@whitecap.test');
+    await secondDevice.openApp('/settings', { windUnit: 'kt' });
+    await secondDevice.page.getByRole('button', { name: 'Sign in' }).first().click();
+    await completeSignIn({ page: secondDevice.page, server, t }, 'jo@whitecap.test');
+  });
 
-  await expect(secondPage.getByRole('radio', { name: 'Beaufort' })).toBeChecked();
-  await secondPage.getByRole('tab', { name: 'My spots' }).click();
-  await expect(secondPage.getByText('Torbole').filter({ visible: true }).first()).toBeVisible();
-  await expect(secondPage.getByText('Follow your first spot')).toBeHidden();
+  test("takes the first device's settings", async ({ secondDevice: { page } }) => {
+    await expect(page.getByRole('radio', { name: 'Beaufort' })).toBeChecked();
+  });
+
+  test('shows the spots that the first device followed as a guest', async ({
+    secondDevice: { page },
+  }) => {
+    await page.getByRole('tab', { name: 'My spots' }).click();
+
+    await expect(page.getByRole('button', { name: /^Torbole\. / })).toBeVisible();
+  });
 });
 
 test('a platform sign-in lasts across a restart', async ({ page, device }) => {

@@ -7,7 +7,7 @@ test('check 1: after onboarding with location denied, Home is empty and Search w
   await context.grantPermissions([]);
   await page.goto('/');
 
-  await page.getByRole('button', { name: 'I understand' }).click();
+  await page.getByRole('button', { name: 'I understand' }).dblclick();
   await page.getByRole('radio', { name: 'Kitesurf' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('radio', { name: 'Beaufort' }).click();
@@ -28,19 +28,19 @@ test('a launch with an unreachable server shows the cached spots and the offline
 }) => {
   await device.followSpots('walchensee');
   await device.openApp();
-  await expect(page.getByText('Walchensee').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Walchensee\. / })).toBeVisible();
 
   await page.route(`${server.url}/**`, (route) => route.abort());
   await page.reload();
 
   await expect(page.getByText(t('ui.offline'))).toBeVisible();
-  await expect(page.getByText('Walchensee').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Walchensee\. / })).toBeVisible();
 });
 
 test('the offline banner follows airplane mode', async ({ page, context, device, t }) => {
   await device.followSpots('walchensee');
   await device.openApp();
-  await expect(page.getByText('Walchensee').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Walchensee\. / })).toBeVisible();
 
   await context.setOffline(true);
   await expect(page.getByText(t('ui.offline'))).toBeVisible();

@@ -34,7 +34,7 @@ test('an edited tide range lowers the rank of a spot', async ({ page, server, de
   await expect(page.getByText('Usable above 5.5 m', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  const row = page.getByRole('button', { name: /St. Peter-Ording.*tide doesn’t suit/ });
+  const row = page.getByRole('button', { name: /St. Peter-Ording.*tide doesn’t fit/ });
   await expect(row).toBeVisible();
   await expect(row).not.toHaveAccessibleName(/^1\. /);
 });

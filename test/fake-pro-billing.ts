@@ -14,7 +14,7 @@ export interface FakeStoreState {
   isTransactionFinished: boolean;
 }
 
-export interface FakeProBilling extends ProBilling {
+interface FakeProBilling extends ProBilling {
   /** Tests read and change its members in place. */
   state: FakeStoreState;
 }

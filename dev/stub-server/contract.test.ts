@@ -55,7 +55,7 @@ function buildRequestBody(operationId) {
 }
 
 function callOperation(operationId) {
-  const { method, apiPath } = operations.find((each) => each.operationId === operationId);
+  const { method, apiPath } = operations.find((operation) => operation.operationId === operationId);
   const path = apiPath
     .replace('messages/{id}', `messages/${MESSAGE_ID}`)
     .replace('blocks/{id}', `blocks/${STUB_USERS.rider.id}`)

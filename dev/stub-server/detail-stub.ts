@@ -1,11 +1,11 @@
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import {
-  type CoreState,
   findUser,
   requireSpot,
   requireUser,
   StubError,
+  type CoreState,
   type UserProfile,
 } from './core';
 import type { FeatureStub } from './handlers';
@@ -97,7 +97,7 @@ export function createDetailStub(core: CoreState): FeatureStub<DetailState> {
         if (!user.isModerator) throw new StubError(403, 'forbidden');
         requireCurrentRevision(params, body.baseRevision);
         const restored = listRevisions(params).find(
-          (each) => each.revision === body.restoredRevision,
+          ({ revision }) => revision === body.restoredRevision,
         );
         return addRevision(params, user, restored?.value ?? null, body.restoredRevision);
       },

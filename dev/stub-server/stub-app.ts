@@ -19,7 +19,7 @@ const REFUSAL_CODES: Record<number, string> = {
   503: 'service_unavailable',
 };
 
-export interface Operation {
+interface Operation {
   operationId: keyof StubHandlers;
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   apiPath: string;

@@ -127,7 +127,6 @@ test('plan in settings', async ({ page, device, t, captureScreen }) => {
 });
 
 test('ads', async ({ page, device, server, t, captureScreen }) => {
-  await server.setWeather('silvaplana', { windKt: 5, gustKt: 8 });
   await device.followSpots('torbole', 'walchensee', 'silvaplana');
   await device.openApp();
   await expect(page.getByText(t('billing.ad.proPromotion'))).toBeVisible();

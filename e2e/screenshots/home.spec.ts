@@ -74,3 +74,33 @@ test('home that does not load', async ({ page, device, t, captureScreen }) => {
   await expect(page.getByText(t('errors.server'))).toBeVisible();
   await captureScreen('home-error');
 });
+
+test('home with one followed spot in a gale', async ({
+  page,
+  server,
+  device,
+  t,
+  captureScreen,
+}) => {
+  await server.setWeather('klitmoeller', { windKt: 41, gustKt: 52 });
+  await device.followSpots('klitmoeller');
+  await device.openApp();
+  await expect(page.getByText(t('home.empty.popular'))).toBeVisible();
+  await captureScreen('home-unsafe', { isFullLength: true });
+});
+
+test('offline change of sport', async ({ page, context, device, t, captureScreen }) => {
+  await device.followSpots('torbole', 'walchensee', 'st-peter-ording');
+  await device.openApp();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await page.getByRole('radio', { name: t('common.sports.kitesurf') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.home') }).click();
+  await expect(page.getByText(t('home.ungraded.title'))).toBeVisible();
+  await captureScreen('home-ungraded');
+
+  await page.getByText('Walchensee', { exact: true }).first().click();
+  await expect(page.getByRole('slider')).toBeVisible();
+  await captureScreen('forecast-ungraded', { isFullLength: true });
+});

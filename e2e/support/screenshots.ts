@@ -11,11 +11,14 @@ export interface CaptureOptions {
 
 /** Runs in the browser. */
 function measureOverflowHeight() {
-  const scrollers = [...document.querySelectorAll('div')].filter(
+  const scrollContainers = [...document.querySelectorAll('div')].filter(
     (element) =>
       getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'),
   );
-  return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
+  return Math.max(
+    0,
+    ...scrollContainers.map((element) => element.scrollHeight - element.clientHeight),
+  );
 }
 
 /** Runs in the browser. A layout event renders one frame after the change that caused it. */

@@ -1,8 +1,6 @@
-import { getEpochMs, HOUR_MS, MINUTE_MS, type Instant } from './time';
+import { getEpochMs, MINUTE_MS, type Instant } from './time';
 
-const FORECAST_MAX_AGE_MS = 48 * HOUR_MS;
-
-export interface Age {
+interface Age {
   unit: 'now' | 'minutes' | 'hours' | 'days' | 'weeks' | 'months' | 'years';
   count: number;
 }
@@ -19,8 +17,4 @@ export function getAge(instant: Instant, nowMs: number): Age {
   if (dayCount < 61) return { unit: 'weeks', count: Math.floor(dayCount / 7) };
   if (dayCount < 730) return { unit: 'months', count: Math.floor(dayCount / 30.5) };
   return { unit: 'years', count: Math.floor(dayCount / 365) };
-}
-
-export function isForecastExpired(fetchedAt: Instant, nowMs: number): boolean {
-  return nowMs - getEpochMs(fetchedAt) > FORECAST_MAX_AGE_MS;
 }

@@ -1,7 +1,7 @@
 import { getLocalDate, getLocalTime, getUtcOffsetMinutes } from './local-time';
 import type { Instant } from './time';
 
-export interface ClockOptions {
+interface ClockOptions {
   timeZone: string;
   is24Hour: boolean;
   hasMinutes: boolean;

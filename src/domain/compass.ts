@@ -1,9 +1,9 @@
 // prettier-ignore
-export const COMPASS_POINTS = [
+const COMPASS_POINTS = [
   'n', 'nne', 'ne', 'ene', 'e', 'ese', 'se', 'sse',
   's', 'ssw', 'sw', 'wsw', 'w', 'wnw', 'nw', 'nnw',
 ] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 const POINT_WIDTH_DEG = 360 / COMPASS_POINTS.length;
 

@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 
 import type { Sport } from './sport';
 
-export interface GearSizeRange {
+interface GearSizeRange {
   minM2: number;
   maxM2: number;
 }

@@ -1,7 +1,7 @@
 import { getDateTimeFormat } from './intl-formats';
-import { DAY_MS, getEpochMs, type Instant, MINUTE_MS } from './time';
+import { DAY_MS, getEpochMs, MINUTE_MS, type Instant } from './time';
 
-export interface LocalTime {
+interface LocalTime {
   /** `YYYY-MM-DD` */
   date: string;
   hour: number;

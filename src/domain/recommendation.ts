@@ -1,4 +1,4 @@
-import { isForecastExpired } from './age';
+import { getForecastStatus } from './forecast-status';
 import { convertKmToLatitudeDeg, type MapBounds } from './map-bounds';
 import { getEpochMs } from './time';
 
@@ -14,10 +14,10 @@ export function findMatchingRadiusKm({ south, north }: MapBounds): number {
   );
 }
 
-/** A cached recommendation lapses when its window ends or its forecast expires. */
+/** A cached recommendation is stale once its window ends or its forecast expires. */
 export function isRecommendationCurrent(
   { window, updatedAt }: { window: { end: string }; updatedAt: string },
   nowMs: number,
 ): boolean {
-  return getEpochMs(window.end) > nowMs && !isForecastExpired(updatedAt, nowMs);
+  return getEpochMs(window.end) > nowMs && getForecastStatus(updatedAt, nowMs) === 'current';
 }

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
+import type { TideRange } from './tide-range-text';
 import { MINUTE_MS } from './time';
 import type { TimeSpan } from './time-axis';
 
@@ -11,15 +12,10 @@ export interface TidePoint {
   heightM: number;
 }
 
-interface HeightRange {
-  minM: number | null;
-  maxM: number | null;
-}
-
 /** Returns when the tide is inside the range. `points` are in time order. */
 export function findUsableTideSpans(
   points: readonly TidePoint[],
-  { minM, maxM }: HeightRange,
+  { minM, maxM }: TideRange,
 ): TimeSpan[] {
   const timesMs = points.map(({ timeMs }) => timeMs);
   const interpolateHeightM = scaleLinear(

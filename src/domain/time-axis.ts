@@ -6,7 +6,7 @@ const DEFAULT_END_HOUR = 21;
 const TICK_INTERVAL_HOURS = 3;
 
 /** Hours on the spot's clock. An `endHour` of 24 is the following midnight. */
-export interface HourRange {
+interface HourRange {
   startHour: number;
   endHour: number;
 }

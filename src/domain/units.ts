@@ -8,7 +8,7 @@ const UNITS_PER_KNOT = { kt: 1, kmh: 1.852, ms: 0.5144 };
 
 /** The lowest whole-knot speed of each Beaufort force from 1 to 12. */
 const BEAUFORT_THRESHOLDS_KT = [1, 4, 7, 11, 17, 22, 28, 34, 41, 48, 56, 64];
-export const MAX_BEAUFORT_FORCE = BEAUFORT_THRESHOLDS_KT.length;
+const MAX_BEAUFORT_FORCE = BEAUFORT_THRESHOLDS_KT.length;
 
 function convertKnotsToBeaufort(speedKt: number): number {
   return BEAUFORT_THRESHOLDS_KT.filter((thresholdKt) => Math.round(speedKt) >= thresholdKt).length;

@@ -6,7 +6,7 @@ const TOP_STEP_KT = 10;
 /** Gridlines fall on round values of the user's unit, about 10 kt apart. */
 const TICK_STEPS: Record<WindUnit, number> = { kt: 10, kmh: 20, ms: 5, bft: 2 };
 
-export interface WindAxis {
+interface WindAxis {
   topKt: number;
   ticksKt: number[];
 }

@@ -49,7 +49,9 @@ export function useSignOut(): () => void {
 }
 
 /** Clears the device only after the server has confirmed: a retry needs the token and device id. */
-export function useDataDeletion(onDeleted: () => void): UseMutationResult<void, Error, void> {
+export function useDataDeletionMutation(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { tokenStorage } = useAppServices();

@@ -13,7 +13,7 @@ import { SPOT_SEARCH_QUERY_KEY } from './use-spot-search';
 export const ADD_SPOT_MUTATION_KEY = ['add-spot'];
 
 /** Starts forecasting for the catalogue spot whose id is passed to `mutate`. Requires a session. */
-export function useAddSpot(): UseMutationResult<ApiSchemas['Spot'], Error, string> {
+export function useAddSpotMutation(): UseMutationResult<ApiSchemas['Spot'], Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
 

@@ -18,7 +18,7 @@ type Follow = ApiSchemas['Follow'];
 const MUTATION_KEY = ['alert-settings'];
 
 interface AlertSettings {
-  /** Includes the changes that are still being saved. One that fails is taken back. */
+  /** Includes the changes that are still being saved. One that fails is rolled back. */
   follows: Follow[];
   minGrade: Grade;
   setMinGrade: (grade: Grade) => void;

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { AppLocale } from '@/domain/language';
 
-export interface LocaleSettings extends AppLocale {
+interface LocaleSettings extends AppLocale {
   is24Hour: boolean;
   deviceTimeZone: string;
 }

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { type CheckInRecord, isRecordRetained, updateCheckInRecords } from '@/domain/rating-prompt';
-import { checkInRecordStore, saveCheckInRecords } from '@/services/reports/prompt-stores';
+import { isRecordRetained, updateCheckInRecords, type CheckInRecord } from '@/domain/rating-prompt';
+import { checkInRecordStore, saveCheckInRecords } from '@/services/reports/check-in-record-store';
 
 import { useCurrentCheckIn } from './use-check-in';
 import { useNowMs } from './use-now-ms';

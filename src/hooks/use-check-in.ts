@@ -16,7 +16,7 @@ import { useNowMs } from './use-now-ms';
 import { OCCUPANCY_QUERY_KEY } from './use-occupancy';
 import { useSession } from './use-session';
 
-export type CheckIn = ApiSchemas['CheckIn'];
+type CheckIn = ApiSchemas['CheckIn'];
 type CheckInRequest = Pick<CheckIn, 'spotId' | 'sport'>;
 
 const CHECK_IN_QUERY_KEY = ['check-in'];

@@ -15,7 +15,7 @@ import { useApi } from './use-api';
 import { useServerEvents } from './use-server-events';
 import { useSession } from './use-session';
 
-export type FlaggedMessage = ApiSchemas['FlaggedMessage'];
+type FlaggedMessage = ApiSchemas['FlaggedMessage'];
 
 interface ModerationRequest {
   action: ModerationAction;

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import type { ReportValues } from '@/domain/report-input';
 import { closePrompt } from '@/domain/wind-prompt';
-import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-stores';
-import { enqueueReport, type QueueEntry, reportQueueStore } from '@/services/reports/report-queue';
+import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-schedule-store';
+import { enqueueReport, reportQueueStore, type QueueEntry } from '@/services/reports/report-queue';
 
 import { useSession } from './use-session';
 

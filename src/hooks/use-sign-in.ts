@@ -1,7 +1,7 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 
 import { pickProfileSettings } from '@/domain/profile-settings';
-import { type ApiSchemas, unwrapResponse } from '@/services/api/api-client';
+import { unwrapResponse, type ApiSchemas } from '@/services/api/api-client';
 import { hasErrorCode } from '@/services/api/api-error';
 import type { PlatformIdentity, PlatformSignIn } from '@/services/platform-sign-in';
 import { startSyncedSession } from '@/services/profile-sync';
@@ -31,7 +31,7 @@ function useInitialSettings(): ApiSchemas['ProfileSettings'] {
   return { ...pickProfileSettings(settings), language };
 }
 
-export function useCodeRequest(): UseMutationResult<void, Error, string> {
+export function useCodeRequestMutation(): UseMutationResult<void, Error, string> {
   const api = useApi();
   const { language } = useAppLocale();
 
@@ -42,7 +42,7 @@ export function useCodeRequest(): UseMutationResult<void, Error, string> {
   });
 }
 
-export function useCodeSignIn(): UseMutationResult<void, Error, CodeSignIn> {
+export function useCodeSignInMutation(): UseMutationResult<void, Error, CodeSignIn> {
   const api = useApi();
   const { tokenStorage } = useAppServices();
   const initialSettings = useInitialSettings();
@@ -76,7 +76,7 @@ export type PlatformSignInMutation = UseMutationResult<
 >;
 
 /** The result is `null` when the user cancels the provider's dialog. */
-export function usePlatformSignIn(): PlatformSignInMutation {
+export function usePlatformSignInMutation(): PlatformSignInMutation {
   const api = useApi();
   const { tokenStorage } = useAppServices();
   const initialSettings = useInitialSettings();

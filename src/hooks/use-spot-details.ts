@@ -96,7 +96,9 @@ function useRevisionMutation<Change>(
   });
 }
 
-export function useEditDetail(path: DetailParams): RevisionMutation<{ value: DetailValue }> {
+export function useEditDetailMutation(
+  path: DetailParams,
+): RevisionMutation<{ value: DetailValue }> {
   const api = useApi();
 
   return useRevisionMutation(path.id, (body) =>
@@ -104,7 +106,7 @@ export function useEditDetail(path: DetailParams): RevisionMutation<{ value: Det
   );
 }
 
-export function useRevertDetail(
+export function useRevertDetailMutation(
   path: DetailParams,
 ): RevisionMutation<{ restoredRevision: number }> {
   const api = useApi();

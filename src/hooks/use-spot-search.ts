@@ -7,7 +7,7 @@ import { CACHE_POLICIES } from '@/services/query/cache-policies';
 
 import { useApi } from './use-api';
 
-export type SpotSearch = NonNullable<operations['searchSpots']['parameters']['query']>;
+type SpotSearch = NonNullable<operations['searchSpots']['parameters']['query']>;
 
 export const SPOT_SEARCH_QUERY_KEY = ['spot-search'];
 /** The server's limit. Pass it to the input as `maxLength`. */

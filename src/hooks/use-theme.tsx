@@ -2,7 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 
 import { COLORS, type ColorScheme, type ThemeColors } from '@/constants/theme';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: ThemeColors;
 }

@@ -7,7 +7,7 @@ import type { Position } from '@/domain/map-bounds';
 import { MINUTE_MS } from '@/domain/time';
 import { findNearbySpot, openPrompt } from '@/domain/wind-prompt';
 import { readPositionWithoutDialog } from '@/services/location';
-import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-stores';
+import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-schedule-store';
 
 import { useCurrentCheckIn } from './use-check-in';
 import { useNowMs } from './use-now-ms';

@@ -14,7 +14,7 @@ import { createQueryClient } from './query/query-client';
 import { createQueryPersister } from './query/query-persister';
 import { sessionStore } from './session-store';
 
-export interface AppRuntime {
+interface AppRuntime {
   api: ApiClient;
   queryClient: QueryClient;
   /** Loads settings, session and cached queries from the device. It makes no request. */

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { STUB_USERS } from '../../dev/stub-server/core';
 import { createMemoryTokenStorage } from '../../test/memory-token-storage';
-import { startSyncedSession, syncProfile } from './profile-sync';
+import { chooseSettings, startSyncedSession, syncProfile } from './profile-sync';
 import { deleteSession, sessionStore } from './session-store';
 import { settingsStore, updateSettings } from './settings-store';
 
@@ -91,4 +91,16 @@ describe('syncProfile', () => {
 
     expect(settingsStore.getState().sport).toBe('windsurf');
   });
+});
+
+it("does not give one user's choices to the next account", async () => {
+  await deleteSession(tokenStorage);
+  await chooseSettings({ sport: 'kitesurf' });
+  await startSyncedSession(tokenStorage, { token: 'first', user: STUB_USERS.rider });
+  await chooseSettings({ windUnit: 'bft' });
+  await deleteSession(tokenStorage);
+
+  await startSyncedSession(tokenStorage, { token: 'second', user: STUB_USERS.pro });
+
+  expect(settingsStore.getState()).toMatchObject({ sport: 'windsurf', windUnit: 'kt' });
 });

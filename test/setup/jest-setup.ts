@@ -30,6 +30,15 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// FlashList sets state in an animation frame.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((timeMs) =>
+    act(() => {
+      callback(timeMs);
+    }),
+  );
+
 beforeEach(() => {
   resetDevice();
   resetMemoryStorage();

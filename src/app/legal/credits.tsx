@@ -1,1 +1,1 @@
-export { SourcesScreen as default } from '@/components/legal/sources-screen';
+export { CreditsScreen as default } from '@/components/legal/credits-screen';

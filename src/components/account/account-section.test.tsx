@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { pressButton } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-button';
 import { renderApp, setDeviceOnline } from '../../../test/render-app';
 
 const renderSignedIn = () => renderApp({ route: '/settings', login: 'rider' });
@@ -34,7 +34,7 @@ describe('Account section', () => {
   it('sends a changed setting to the account', async () => {
     const { state } = await renderSignedIn();
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Beaufort' }));
+    await pressRadio('Beaufort');
 
     await waitFor(() => expect(state.users[0].windUnit).toBe('bft'));
   });
@@ -42,7 +42,7 @@ describe('Account section', () => {
   it('sends an offline change after a restart and reconnection', async () => {
     const { state, launchApp } = await renderSignedIn();
     setDeviceOnline(false);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Beaufort' }));
+    await pressRadio('Beaufort');
 
     await launchApp('/settings');
     setDeviceOnline(true);

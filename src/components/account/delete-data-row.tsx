@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { NIGHT_SCENE } from '@/domain/scene';
-import { useDataDeletion } from '@/hooks/use-account';
+import { useDataDeletionMutation } from '@/hooks/use-account';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useSession } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
@@ -19,7 +19,7 @@ export function DeleteDataRow(): ReactNode {
   const { platformSignIn } = useAppServices();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDataDeletion(() => {
+  const deletion = useDataDeletionMutation(() => {
     showToast({ tone: 'success', message: t('account.deletion.done') });
   });
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { installAlertApp } from '../../../test/alert-app';
-import { pressButton } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-button';
 import { completeSignIn } from '../../../test/sign-in';
 
 function findSwitch(spotName) {
@@ -19,7 +19,7 @@ describe('the Alerts section', () => {
     const { state, launchApp } = await installAlertApp({ torbole: null, walchensee: null });
     await launchApp('/settings');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Epic' }));
+    await pressRadio('Epic');
     fireEvent.press(await findSwitch('Walchensee'));
 
     await expectSavedGrades(state, [null, 'epic']);
@@ -29,7 +29,7 @@ describe('the Alerts section', () => {
     const app = await installAlertApp({ torbole: 'fair', walchensee: null, vassiliki: 'fair' });
     await app.launchApp('/settings');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Great' }));
+    await pressRadio('Great');
 
     await expectSavedGrades(app.state, ['great', null, 'great']);
   });
@@ -80,7 +80,7 @@ describe('the Alerts section', () => {
     await waitFor(async () => expect(await findSwitch('Torbole')).toBeChecked());
   });
 
-  it('takes back a change that the server did not save', async () => {
+  it('rolls back a change that the server did not save', async () => {
     const { state, launchApp } = await installAlertApp({ torbole: 'good', walchensee: null });
     await launchApp('/settings');
     const spotSwitch = await findSwitch('Walchensee');

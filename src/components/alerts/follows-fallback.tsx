@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListRow } from '@/components/ui/list';
+import { RetryLink } from '@/components/ui/retry-link';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
-import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
 import { getErrorText } from '@/services/error-text';
 import { openSearch } from '@/services/navigation';
 
-/** Stands in for the spot rows when there are none: empty, failed or loading. */
+/** Replaces the spot rows when there are none: empty, failed or loading. */
 export function FollowsFallback({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
 
@@ -35,11 +35,7 @@ export function FollowsFallback({ query }: { query: UseQueryResult }): ReactNode
         titleVariant="strong"
         subtitle={getErrorText(query.error, t)}
       >
-        <TextLink
-          label={t('common.actions.retry')}
-          onPress={() => void query.refetch()}
-          style={styles.retry}
-        />
+        <RetryLink query={query} />
       </ListRow>
     );
   }
@@ -55,6 +51,5 @@ export function FollowsFallback({ query }: { query: UseQueryResult }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  retry: { alignSelf: 'flex-start' },
   skeleton: { padding: SPACING.gutter },
 });

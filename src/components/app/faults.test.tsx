@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { limitStorageToCurrentSize, memoryAsyncStorage } from '../../../test/memory-async-storage';
 import { createMemoryTokenStorage } from '../../../test/memory-token-storage';
+import { pressButton } from '../../../test/press-button';
 import { installApp, renderApp } from '../../../test/render-app';
 
 afterEach(() => jest.restoreAllMocks());
@@ -32,6 +33,7 @@ it('starts with onboarding when every stored value is corrupt', async () => {
 });
 
 it('starts on a full disk', async () => {
+  jest.spyOn(console, 'warn').mockReturnValue();
   limitStorageToCurrentSize();
 
   await renderApp({ settings: null });
@@ -61,7 +63,7 @@ it('recovers from a render error with "Try again"', async () => {
   expect(screen.getByText('That was a wipeout')).toBeOnTheScreen();
 
   shouldThrow = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Recovered')).toBeOnTheScreen();
 });
@@ -71,7 +73,7 @@ it('keeps the stored settings when the first read of the storage fails', async (
   jest.spyOn(memoryAsyncStorage, 'multiGet').mockRejectedValueOnce(new Error('database is locked'));
   await renderApp({ route: '/settings', settings: { sport: 'wingfoil' } });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('radio', { name: 'Wing foil' })).toBeChecked();
 });
@@ -79,7 +81,7 @@ it('keeps the stored settings when the first read of the storage fails', async (
 it('leads from an unknown deep link to Home', async () => {
   await renderApp({ route: '/no/such/route' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Go to my spots' }));
+  await pressButton('Go to my spots');
 
   expect(await screen.findByText('Follow your first spot')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/button';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
@@ -16,7 +16,7 @@ async function pressGuardedButton(login?: 'rider') {
     return <Button label="Post" onPress={() => requireSignIn('chat', runAction)} />;
   }
   await renderApp({ route: '/guarded', login, routes: { guarded: GuardedScreen } });
-  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  await pressButton('Post');
   return runAction;
 }
 
@@ -37,7 +37,7 @@ it('runs a guest’s action once after sign-in', async () => {
 it('drops a guest’s action when sign-in is cancelled', async () => {
   const runAction = await pressGuardedButton();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   await screen.findByRole('button', { name: 'Post' });
   expect(runAction).not.toHaveBeenCalled();

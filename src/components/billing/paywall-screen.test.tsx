@@ -120,25 +120,3 @@ describe('Paywall', () => {
     expect(screen.queryByRole('button', { name: 'Get Pro' })).not.toBeOnTheScreen();
   });
 });
-
-describe('Restore purchase in Settings', () => {
-  it('changes the plan to Pro', async () => {
-    const proBilling = createFakeProBilling({ purchaseId: '1' });
-    await renderApp({ route: '/settings', login: 'rider', services: { proBilling } });
-    await screen.findByText('Free, 0 of 3 spots');
-
-    await pressButton('Restore purchase');
-
-    expect(await screen.findByText('Whitecap Pro is unlocked.')).toBeOnTheScreen();
-    expect(screen.getByText('Pro')).toBeOnTheScreen();
-    expect(screen.queryByText('Get Whitecap Pro')).not.toBeOnTheScreen();
-  });
-
-  it('says when the store has no purchase', async () => {
-    await renderApp({ route: '/settings', login: 'rider' });
-
-    await pressButton('Restore purchase');
-
-    expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
-  });
-});

@@ -11,13 +11,12 @@ import { Screen } from '@/components/ui/screen';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
+import { getAuthorName } from '@/domain/author-name';
 import type { ChatAuthor } from '@/domain/chat';
 import { useBlockedUsers, useBlockMutation } from '@/hooks/use-blocked-users';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import { useSession } from '@/hooks/use-session';
 import { goBack } from '@/services/navigation';
-
-import { getAuthorName } from './author-name';
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import type { Chat } from '@/domain/chat';
 import { CALM_SCENE } from '@/domain/scene';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
 
-/** Takes the place of the list while the chat is loading, failed to load or is empty. */
+/** Replaces the list while the chat is loading, failed to load or is empty. */
 export function ChatPlaceholder({ query }: { query: UseQueryResult<Chat> }): ReactNode {
   const { t } = useTranslation();
   const { name, waterType } = useCurrentSpot();

@@ -4,14 +4,15 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup, ListRow } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
+import { Quote } from '@/components/ui/quote';
 import { TextLink } from '@/components/ui/text-link';
-import { RADII, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { getAuthorName } from '@/domain/author-name';
 import type { ChatMessage } from '@/domain/chat';
 import { listMessageActions, type MessageAction } from '@/domain/message-actions';
 import { useBlockMutation } from '@/hooks/use-blocked-users';
@@ -19,10 +20,7 @@ import { useErrorToast } from '@/hooks/use-error-toast';
 import { useModerationMutation } from '@/hooks/use-message-moderation';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { useSession } from '@/hooks/use-session';
-import { useTheme } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
-
-import { getAuthorName } from './author-name';
 
 const ACTION_STYLES = {
   flag: { icon: Flag, color: 'text' },
@@ -46,7 +44,6 @@ export function MessageActionsSheet({
   onClose,
 }: MessageActionsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { user } = useSession();
   const requireSignIn = useRequireSignIn();
   const showToast = useToast();
@@ -78,9 +75,7 @@ export function MessageActionsSheet({
 
   return (
     <BottomSheet isVisible={isVisible} onClose={onClose} title={t('chat.actions.title', { name })}>
-      <View style={[styles.quote, { backgroundColor: colors.inset }]}>
-        <Text selectable>{message.text}</Text>
-      </View>
+      <Quote text={message.text} />
       <ListGroup>
         {listMessageActions(message, user, isFlagged).map((action) => (
           <ListRow
@@ -103,6 +98,5 @@ export function MessageActionsSheet({
 }
 
 const styles = StyleSheet.create({
-  quote: { padding: SPACING.xl, borderRadius: RADII.card },
   cancelLink: { marginBottom: -SPACING.lg },
 });

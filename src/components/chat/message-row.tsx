@@ -7,12 +7,12 @@ import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
+import { getAuthorName } from '@/domain/author-name';
 import type { ChatMessage } from '@/domain/chat';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useSession } from '@/hooks/use-session';
 
-import { getAuthorName } from './author-name';
 import { Bubble } from './bubble';
 
 interface MessageRowProps {
@@ -30,7 +30,7 @@ export function MessageRow({ message, flagCount, onSelect }: MessageRowProps): R
 
   const isOwn = user !== null && author?.id === user.id;
   const hasActions = !isOwn || user.isModerator;
-  const name = isOwn ? t('chat.ownAuthor') : getAuthorName(author, t);
+  const name = isOwn ? t('common.authors.own') : getAuthorName(author, t);
   const time = formatTimeOfDay(sentAt, timeZone);
   const flagText = flagCount > 0 ? t('chat.flagCount', { count: flagCount }) : null;
   const unflaggedFill = isOwn ? 'windArea' : 'card';

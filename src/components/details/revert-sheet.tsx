@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
-import { Text } from '@/components/ui/text';
-import { RADII, SPACING } from '@/constants/theme';
-import { isConflictError, useRevertDetail } from '@/hooks/use-spot-details';
-import { useTheme } from '@/hooks/use-theme';
+import { Quote } from '@/components/ui/quote';
+import { isConflictError, useRevertDetailMutation } from '@/hooks/use-spot-details';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorText } from '@/services/error-text';
 
@@ -30,9 +27,8 @@ export function RevertSheet({
   onClose,
 }: RevertSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const showToast = useToast();
-  const mutation = useRevertDetail(params);
+  const mutation = useRevertDetailMutation(params);
 
   function revertDetail(): void {
     mutation.mutate(revisions, {
@@ -59,13 +55,7 @@ export function RevertSheet({
       onConfirm={revertDetail}
       onClose={onClose}
     >
-      <View style={[styles.quote, { backgroundColor: colors.inset }]}>
-        <Text>{text}</Text>
-      </View>
+      <Quote text={text} />
     </ConfirmationSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  quote: { padding: SPACING.xl, borderRadius: RADII.badge },
-});

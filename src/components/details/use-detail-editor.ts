@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import {
   isConflictError,
-  useEditDetail,
+  useEditDetailMutation,
   type DetailParams,
   type SpotDetail,
 } from '@/hooks/use-spot-details';
@@ -45,7 +45,7 @@ export function useDetailEditor(
 ): DetailEditor {
   const { formatDecimal } = useFormatters();
   const requireSignIn = useRequireSignIn();
-  const mutation = useEditDetail(params);
+  const mutation = useEditDetailMutation(params);
   const [draft, setDraft] = useState<Draft | null>(null);
   const [inputErrors, setInputErrors] = useState<DetailErrors | null>(null);
 

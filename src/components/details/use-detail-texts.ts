@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getAuthorName } from '@/components/chat/author-name';
+import { getAuthorName } from '@/domain/author-name';
 import { describeTideRange } from '@/domain/tide-range-text';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { SpotDetail } from '@/hooks/use-spot-details';

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findChart, installForecastApp, setClock } from '../../../test/forecast-app';
+import { pressButton } from '../../../test/press-button';
 import { setDeviceOnline } from '../../../test/render-app';
 
 it('shows the first forecast of an estimating spot without a manual refresh', async () => {
@@ -38,7 +39,7 @@ it('loads the forecast on a retry after "slow down"', async () => {
   await screen.findByRole('heading', { name: 'Slow down' });
 
   state.switches.refusalStatus = null;
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Today, 13–17' })).toBeOnTheScreen();
 });

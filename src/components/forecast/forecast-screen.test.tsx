@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { findChart, installForecastApp, setClock } from '../../../test/forecast-app';
+import { pressButton, pressRadio } from '../../../test/press-button';
 
 it('shows the day that is selected in the list in the summary and the chart', async () => {
   const { openSpot } = await installForecastApp();
   await openSpot();
 
-  fireEvent.press(await screen.findByRole('radio', { name: /^Saturday, Epic 13–17/ }));
+  await pressRadio(/^Saturday, Epic 13–17/);
 
   expect(await screen.findByRole('heading', { name: 'Saturday, 13–17' })).toBeOnTheScreen();
   expect(await findChart()).toHaveAccessibilityValue({ text: /^13:00, wind 24 kt, gusts 32 kt/ });
@@ -36,7 +37,7 @@ it('leads to Recommend when the week has no window', async () => {
   state.forecastOverrides.windows = [];
   await openSpot();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Find wind elsewhere' }));
+  await pressButton('Find wind elsewhere');
 
   expect(getRoute()).toBe('/recommend');
 });

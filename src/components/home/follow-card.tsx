@@ -35,7 +35,7 @@ export function FollowCard({ follow, checkInCount }: FollowCardProps): ReactNode
   const { spot, days } = follow;
   const status = getForecastStatus(follow.updatedAt, nowMs);
   const dates = listWeekDates(nowMs, spot.timeZone);
-  const occupancyText = checkInCount !== null && t('home.checkInCount', { count: checkInCount });
+  const occupancyText = checkInCount !== null && t('occupancy.count', { count: checkInCount });
   const statusText = status !== 'current' && t(`home.${status}.card`);
 
   function describeOutlook({

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { pressButton } from '../../../test/press-button';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 
 const { torbole, walchensee, vassiliki, stPeterOrding } = STUB_SPOTS;
 
-async function installWithFollows(...spots) {
+async function installAppWithFollows(...spots) {
   const app = await installApp();
   for (const { id } of spots) app.state.follows.set(id, null);
   return app;
@@ -19,13 +20,13 @@ describe('Home', () => {
   it('replaces the empty state when a popular spot is followed', async () => {
     await renderApp();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Follow Torbole' }));
+    await pressButton('Follow Torbole');
 
     expect(await findTorboleCard()).toBeOnTheScreen();
   });
 
   it('keeps suggesting the popular spots that are not followed', async () => {
-    const app = await installWithFollows(torbole);
+    const app = await installAppWithFollows(torbole);
 
     await app.launchApp();
 
@@ -34,7 +35,7 @@ describe('Home', () => {
   });
 
   it('opens the day of a tapped cell', async () => {
-    const app = await installWithFollows(torbole);
+    const app = await installAppWithFollows(torbole);
     await app.launchApp();
 
     fireEvent.press(await screen.findByText('Tomorrow'));
@@ -43,7 +44,7 @@ describe('Home', () => {
   });
 
   it('shows "Not safe" instead of the grade of an unsafe day', async () => {
-    const { state, launchApp } = await installWithFollows(torbole);
+    const { state, launchApp } = await installAppWithFollows(torbole);
     const [today] = state.getForecast(torbole.id, 'windsurf').days;
     state.forecastOverrides.days = [{ ...today, bestGrade: 'fair', isUnsafe: true }];
 
@@ -54,20 +55,20 @@ describe('Home', () => {
   });
 
   it('opens one Spot screen for a double tap', async () => {
-    const app = await installWithFollows(torbole);
+    const app = await installAppWithFollows(torbole);
     await app.launchApp();
     const card = await findTorboleCard();
 
     fireEvent.press(card);
     fireEvent.press(card);
     await screen.findByRole('tab', { name: 'Forecast' });
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(app.getRoute()).toBe('/');
   });
 
   it("names each day's grade, peak wind and warning", async () => {
-    const app = await installWithFollows(torbole);
+    const app = await installAppWithFollows(torbole);
 
     await app.launchApp();
 
@@ -77,7 +78,7 @@ describe('Home', () => {
   });
 
   it('keeps the grades and hides the check-in count while offline', async () => {
-    const app = await installWithFollows(torbole);
+    const app = await installAppWithFollows(torbole);
     await app.launchApp();
     await screen.findByText(/on the water/);
 
@@ -87,7 +88,7 @@ describe('Home', () => {
   });
 
   it('shows no grades for a forecast that is older than 48 hours', async () => {
-    const app = await installWithFollows(torbole);
+    const app = await installAppWithFollows(torbole);
     app.state.forecastOverrides.updatedAt = new Date(Date.now() - 49 * 3_600_000).toISOString();
 
     await app.launchApp();
@@ -96,10 +97,10 @@ describe('Home', () => {
   });
 
   it('unfollows a locked spot', async () => {
-    const app = await installWithFollows(torbole, walchensee, vassiliki, stPeterOrding);
+    const app = await installAppWithFollows(torbole, walchensee, vassiliki, stPeterOrding);
     await app.launchApp();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Unfollow St. Peter-Ording' }));
+    await pressButton('Unfollow St. Peter-Ording');
 
     await waitFor(() => expect(screen.queryByText('Locked')).not.toBeOnTheScreen());
   });

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/scene/scene';
 import { Card } from '@/components/ui/card';
+import { RetryLink } from '@/components/ui/retry-link';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/theme';
 import { findMostCommonSport } from '@/domain/occupancy';
 import { useCurrentSpot } from '@/hooks/use-current-spot';
@@ -54,11 +54,7 @@ function CountHeading({ query }: OccupancyCardProps): ReactNode {
           {t('occupancy.errorTitle')}
         </Text>
         <Text color="textSecondary">{getErrorText(query.error, t)}</Text>
-        <TextLink
-          label={t('common.actions.retry')}
-          onPress={() => void query.refetch()}
-          style={styles.retryLink}
-        />
+        <RetryLink query={query} />
       </View>
     );
   }
@@ -79,5 +75,4 @@ function CountHeading({ query }: OccupancyCardProps): ReactNode {
 const styles = StyleSheet.create({
   body: { gap: SPACING.xl, padding: SPACING.gutter, paddingTop: SPACING.xxl },
   texts: { gap: SPACING.xs },
-  retryLink: { alignSelf: 'flex-start', marginVertical: -SPACING.sm },
 });

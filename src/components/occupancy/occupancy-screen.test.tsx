@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { STUB_USERS } from '../../../dev/stub-server/core';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
+import { pressButton } from '../../../test/press-button';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 
@@ -11,7 +12,7 @@ const route = `/spot/${spotId}/occupancy`;
 it("completes a guest's check-in after sign-in", async () => {
   await renderApp({ route });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Check in' }));
+  await pressButton('Check in');
   await completeSignIn();
 
   expect(await screen.findByText('You’re checked in')).toBeOnTheScreen();
@@ -24,7 +25,7 @@ it('lowers the count on check-out', async () => {
   await launchApp(route);
   await screen.findByText('1 on the water');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Check out' }));
+  await pressButton('Check out');
 
   expect(await screen.findByText('No check-ins yet')).toBeOnTheScreen();
 });
@@ -35,7 +36,7 @@ it('moves a check-in from another spot with the selected sport', async () => {
   await launchApp(route);
   await screen.findByText('You’re checked in at Walchensee');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Check in here' }));
+  await pressButton('Check in here');
 
   expect(await screen.findByLabelText('Windsurf: 1')).toBeOnTheScreen();
   expect(state.countCheckIns(STUB_SPOTS.walchensee.id)).toBe(0);

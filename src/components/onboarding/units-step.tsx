@@ -48,9 +48,9 @@ function UnitsPreview(): ReactNode {
   const { sport } = useSettings();
   const { formatWind, formatTemp } = useFormatters();
   const metrics = [
-    { label: t('onboarding.units.wind'), value: formatWind(EXAMPLE_HOUR.windKt) },
-    { label: t('onboarding.units.gusts'), value: formatWind(EXAMPLE_HOUR.gustKt) },
-    { label: t('onboarding.units.air'), value: formatTemp(EXAMPLE_HOUR.tempC) },
+    { label: t('forecast.metrics.wind'), value: formatWind(EXAMPLE_HOUR.windKt) },
+    { label: t('forecast.metrics.gusts'), value: formatWind(EXAMPLE_HOUR.gustKt) },
+    { label: t('forecast.metrics.air'), value: formatTemp(EXAMPLE_HOUR.tempC) },
   ];
 
   return (

@@ -5,7 +5,7 @@ import { getCircleBounds } from '@/domain/map-bounds';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
 import { installForecastApp } from '../../../test/forecast-app';
-import { pressButton } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-button';
 
 const ROVERETO = { lat: 45.8904, lon: 11.0401 };
 
@@ -17,7 +17,6 @@ async function openRecommendTab(position: typeof device.position, options = {}) 
 }
 
 const findRow = (name: string | RegExp) => screen.findByRole('button', { name });
-const selectOption = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
 
 it('ranks the spots around the current location', async () => {
   await openRecommendTab(ROVERETO);
@@ -44,7 +43,7 @@ it('gives the map numbered markers and a circle around the rounded position', as
 it('opens a result on the selected day', async () => {
   const { getRoute } = await openRecommendTab(ROVERETO);
 
-  selectOption('Saturday');
+  await pressRadio('Saturday');
   await pressButton(/^1\. Torbole, Epic, .*, Strong gusts$/);
 
   await waitFor(() => expect(getRoute()).toBe(`/spot/${STUB_SPOTS.torbole.id}?date=2027-07-17`));
@@ -90,7 +89,7 @@ it("labels hours in a time zone that differs from the phone's", async () => {
 it('offers the next rideable day', async () => {
   await openRecommendTab(ROVERETO);
 
-  selectOption('Monday');
+  await pressRadio('Monday');
   await pressButton('Wind ahead: Wednesday');
 
   expect(await findRow(/^1\. Torbole, Fair/)).toBeOnTheScreen();

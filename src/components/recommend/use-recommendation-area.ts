@@ -56,7 +56,7 @@ export function useRecommendationArea(): RecommendationArea {
     setCenterVersion((version) => version + 1);
   }
 
-  function locateDevice({ canPrompt }: { canPrompt: boolean }): void {
+  function requestDevicePosition({ canPrompt }: { canPrompt: boolean }): void {
     positionRequest.mutate(canPrompt, {
       onSuccess: (result) => {
         if (result?.status !== 'granted') return;
@@ -66,7 +66,7 @@ export function useRecommendationArea(): RecommendationArea {
   }
 
   const handleMount = useEffectEvent(() => {
-    locateDevice({ canPrompt: false });
+    requestDevicePosition({ canPrompt: false });
   });
   useEffect(() => {
     handleMount();
@@ -80,7 +80,7 @@ export function useRecommendationArea(): RecommendationArea {
     locationFailure: positionStatus === 'granted' ? null : positionStatus,
     setRadiusKm,
     centerOnPosition() {
-      locateDevice({ canPrompt: true });
+      requestDevicePosition({ canPrompt: true });
     },
     centerOnSpot({ name, lat, lon, timeZone }) {
       chooseCenter({ source: 'spot', position: { lat, lon }, spotName: name, timeZone });

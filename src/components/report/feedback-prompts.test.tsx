@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
@@ -12,14 +12,14 @@ it('sends a prompted report in one tap for a user near the spot', async () => {
   const { state, openSpot } = await installForecastApp({ login: 'rider' });
   await openSpot();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'No wind' }));
+  await pressButton('No wind');
 
   await screen.findByText('Report sent. Thank you!');
   expect(state.reports).toMatchObject([{ windKt: 0, source: 'prompted' }]);
   expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
 });
 
-it('asks a checked-in user on Home, and not again after a dismissal and a restart', async () => {
+it('does not ask a checked-in user again after a dismissal and a restart', async () => {
   const { state, user, launchApp, openSpot } = await installForecastApp({ login: 'rider' });
   state.checkInUser(user.id, STUB_SPOTS.torbole.id, 'windsurf');
   await launchApp('/');

@@ -2,13 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { IconCircle } from '@/components/ui/icon-circle';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import type { QueryStatus } from '@/components/ui/query-banner';
+import { RetryLink } from '@/components/ui/retry-link';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { TextLink } from '@/components/ui/text-link';
 import { getErrorText } from '@/services/error-text';
 
 interface NoticeCardProps {
@@ -41,15 +40,7 @@ export function SectionFallback({ query }: { query: QueryStatus }): ReactNode {
 
   return (
     <NoticeCard icon={CloudOff} title={t('ui.errorTitle')} message={getErrorText(query.error, t)}>
-      <TextLink
-        label={t('common.actions.retry')}
-        onPress={() => void query.refetch()}
-        style={styles.retry}
-      />
+      <RetryLink query={query} />
     </NoticeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  retry: { alignSelf: 'flex-start' },
-});

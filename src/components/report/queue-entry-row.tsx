@@ -10,7 +10,7 @@ import { StatusTag } from '@/components/ui/status-tag';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { type QueueEntry, removeQueueEntry } from '@/services/reports/report-queue';
+import { removeQueueEntry, type QueueEntry } from '@/services/reports/report-queue';
 
 import { ReportRow } from './report-row';
 
@@ -21,7 +21,7 @@ export function QueueEntryRow({ entry }: { entry: QueueEntry }): ReactNode {
 
   if (rejectionReason) {
     return (
-      <ReportRow report={report} authorName={t('report.list.you')}>
+      <ReportRow report={report} authorName={t('common.authors.own')}>
         <Text variant="noteStrong" color="warning">
           {t(`report.queue.reasons.${rejectionReason}`)}
         </Text>
@@ -41,7 +41,7 @@ export function QueueEntryRow({ entry }: { entry: QueueEntry }): ReactNode {
   }
 
   return (
-    <ReportRow report={report} authorName={t('report.list.you')}>
+    <ReportRow report={report} authorName={t('common.authors.own')}>
       <View style={styles.status}>
         <StatusTag
           label={t(isDeferred ? 'report.queue.queued' : 'report.queue.sending')}

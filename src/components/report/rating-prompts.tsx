@@ -2,11 +2,11 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type CheckInRecord, findOverlappingWindow } from '@/domain/rating-prompt';
+import { findOverlappingWindow, type CheckInRecord } from '@/domain/rating-prompt';
 import { useEndedCheckInRecords } from '@/hooks/use-check-in-records';
 import { useRatingMutation, useRatings } from '@/hooks/use-ratings';
 import { useSpot } from '@/hooks/use-spot';
-import { removeCheckInRecord } from '@/services/reports/prompt-stores';
+import { removeCheckInRecord } from '@/services/reports/check-in-record-store';
 
 import { PromptCard } from './prompt-card';
 import { WindowRatingInput } from './window-rating-input';

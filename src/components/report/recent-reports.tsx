@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { ListGroup } from '@/components/ui/list';
+import { getAuthorName } from '@/domain/author-name';
 import type { ReportsQuery, WindReport } from '@/hooks/use-reports';
 import { useSession } from '@/hooks/use-session';
 import { getErrorText } from '@/services/error-text';
@@ -16,9 +17,9 @@ export function RecentReports({ query }: { query: ReportsQuery }): ReactNode {
   const { t } = useTranslation();
   const { user } = useSession();
 
-  function getAuthorName({ author }: WindReport): string {
-    if (user && author?.id === user.id) return t('report.list.you');
-    return author?.displayName ?? t('report.list.anonymous');
+  function describeAuthor({ author }: WindReport): string {
+    if (user && author?.id === user.id) return t('common.authors.own');
+    return getAuthorName(author, t);
   }
 
   if (!query.data) return <SectionFallback query={query} />;
@@ -36,7 +37,7 @@ export function RecentReports({ query }: { query: ReportsQuery }): ReactNode {
     <>
       <ListGroup>
         {query.data.map((report) => (
-          <ReportRow key={report.id} report={report} authorName={getAuthorName(report)} />
+          <ReportRow key={report.id} report={report} authorName={describeAuthor(report)} />
         ))}
       </ListGroup>
       {query.isFetchNextPageError && <FieldError message={getErrorText(query.error, t)} />}

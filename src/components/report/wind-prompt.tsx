@@ -10,7 +10,7 @@ import { createReport, useEnqueueMutation } from '@/hooks/use-report-queue';
 import { useSettings } from '@/hooks/use-settings';
 import type { PromptSpot } from '@/hooks/use-wind-prompt';
 import { getErrorText } from '@/services/error-text';
-import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-stores';
+import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-schedule-store';
 
 import { PromptCard } from './prompt-card';
 import { SpeedPresets } from './speed-presets';

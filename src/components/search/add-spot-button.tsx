@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
-import { useAddSpot } from '@/hooks/use-add-spot';
+import { useAddSpotMutation } from '@/hooks/use-add-spot';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { getErrorText } from '@/services/error-text';
@@ -13,7 +13,7 @@ import { getErrorText } from '@/services/error-text';
 export function AddSpotButton({ spot }: { spot: ApiSchemas['Spot'] }): ReactNode {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
-  const { mutate: addSpot, isPending, error } = useAddSpot();
+  const { mutate: addSpot, isPending, error } = useAddSpotMutation();
 
   function handlePress(): void {
     requireSignIn('addSpot', () => {

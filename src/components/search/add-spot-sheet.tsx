@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
 import { CALM_SCENE } from '@/domain/scene';
-import { useAddSpot } from '@/hooks/use-add-spot';
+import { useAddSpotMutation } from '@/hooks/use-add-spot';
 import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { useSession } from '@/hooks/use-session';
 import type { ApiSchemas } from '@/services/api/api-client';
@@ -27,7 +27,7 @@ export function AddSpotSheet({
   const { t } = useTranslation();
   const { user } = useSession();
   const requireSignIn = useRequireSignIn();
-  const { mutate: addSpot, reset: resetAddition, isPending, error } = useAddSpot();
+  const { mutate: addSpot, reset: resetAddition, isPending, error } = useAddSpotMutation();
 
   function closeSheet(): void {
     resetAddition();

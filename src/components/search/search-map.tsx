@@ -13,7 +13,7 @@ import type { SearchCriteria } from './use-search-criteria';
 
 type Spot = ApiSchemas['Spot'];
 
-const WINDOW_HEIGHT_SHARE = 0.28;
+const MAP_HEIGHT_FRACTION = 0.28;
 
 interface SearchMapProps {
   spots: Spot[];
@@ -32,7 +32,7 @@ export function SearchMap({
   children,
 }: SearchMapProps): ReactNode {
   const { MapView } = useAppServices();
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const height = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isUnused = spots.length === 0 && !isLoading && !criteria.area;
   const isCollapsed = isKeyboardVisible || isUnused;

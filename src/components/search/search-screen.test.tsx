@@ -4,6 +4,7 @@ import { getBoundsCenter } from '@/domain/map-bounds';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
+import { pressButton } from '../../../test/press-button';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 
 async function openSearch(options = {}) {
@@ -14,10 +15,6 @@ async function openSearch(options = {}) {
 
 function typeQuery(text) {
   fireEvent.changeText(screen.getByLabelText('Search spots'), text);
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getRowLabels() {
@@ -65,7 +62,7 @@ it('searches the visible map area', async () => {
     north: 39,
     east: 21,
   });
-  pressButton('Search this area');
+  await pressButton('Search this area');
 
   await screen.findByText('1 spot in this area');
   expect(getRowLabels()).toEqual(['Vassiliki, Lefkada, Greece, Ready']);
@@ -75,7 +72,7 @@ it('searches around the position of the device', async () => {
   device.position = { lat: 48.14, lon: 11.58 };
   await openSearch();
 
-  pressButton('Use my location');
+  await pressButton('Use my location');
 
   await waitFor(() => expect(getRowLabels()).toEqual(['Walchensee, Bavaria, Germany, Ready']));
 });
@@ -83,7 +80,7 @@ it('searches around the position of the device', async () => {
 it('explains a denied location permission', async () => {
   await openSearch();
 
-  pressButton('Use my location');
+  await pressButton('Use my location');
 
   expect(await screen.findByText('Location access is off')).toBeVisible();
 });
@@ -93,7 +90,7 @@ it('leads from a search without matches back to all spots', async () => {
   typeQuery('Atlantis');
   await screen.findByText(/Nothing matches “Atlantis”/);
 
-  pressButton('Show all spots');
+  await pressButton('Show all spots');
 
   expect(await screen.findByText('Walchensee')).toBeVisible();
 });
@@ -105,7 +102,7 @@ it('repeats a rate-limited search on request', async () => {
   await screen.findByText('Slow down');
   state.switches.refusalStatus = null;
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   await waitFor(() => expect(getRowLabels()).toEqual(['Torbole, Lake Garda, Italy, Ready']));
 });

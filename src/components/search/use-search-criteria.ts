@@ -33,7 +33,7 @@ export function useSearchCriteria(): SearchCriteria {
   const positionRequest = useMutation({ mutationFn: requestPosition });
 
   function setText(text: string): void {
-    // Also discards a position that is still on its way, which would replace the text.
+    // Also discards a pending position, which would replace the text.
     positionRequest.reset();
     setCriteria(({ areaVersion }) => ({ text, area: null, areaVersion }));
   }

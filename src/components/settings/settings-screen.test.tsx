@@ -1,19 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { limitStorageToCurrentSize } from '../../../test/memory-async-storage';
+import { pressButton, pressRadio } from '../../../test/press-button';
 import { renderApp } from '../../../test/render-app';
 
-function submitBodyWeight(text: string) {
-  fireEvent.press(screen.getByRole('button', { name: /Body weight/ }));
+async function submitBodyWeight(text: string) {
+  await pressButton(/Body weight/);
   fireEvent.changeText(screen.getByLabelText('Weight'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('passes the chosen theme to the operating system', async () => {
   const setNativeTheme = jest.fn();
   await renderApp({ route: '/settings', services: { setNativeTheme } });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressRadio('Dark');
 
   expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
 });
@@ -21,7 +24,7 @@ it('passes the chosen theme to the operating system', async () => {
 it('saves a body weight with a decimal comma', async () => {
   await renderApp({ route: '/settings' });
 
-  submitBodyWeight('72,5');
+  await submitBodyWeight('72,5');
 
   expect(screen.getByText('72.5 kg')).toBeOnTheScreen();
 });
@@ -29,7 +32,7 @@ it('saves a body weight with a decimal comma', async () => {
 it('keeps an implausible body weight in the field and names the limits', async () => {
   await renderApp({ route: '/settings' });
 
-  submitBodyWeight('750');
+  await submitBodyWeight('750');
 
   expect(screen.getByText('Enter a weight from 25 to 150 kg.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('750');
@@ -38,17 +41,18 @@ it('keeps an implausible body weight in the field and names the limits', async (
 it('removes the body weight', async () => {
   await renderApp({ route: '/settings', settings: { bodyWeightKg: 80 } });
 
-  fireEvent.press(screen.getByRole('button', { name: /Body weight/ }));
-  fireEvent.press(screen.getByRole('button', { name: 'Remove weight' }));
+  await pressButton(/Body weight/);
+  await pressButton('Remove weight');
 
   expect(screen.getByText('Not set')).toBeOnTheScreen();
 });
 
 it('reports a setting that a full disk could not store', async () => {
   await renderApp({ route: '/settings' });
+  jest.spyOn(console, 'warn').mockReturnValue();
   limitStorageToCurrentSize();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Beaufort' }));
+  await pressRadio('Beaufort');
 
   expect(await screen.findByText(/Your phone couldn’t save that/)).toBeOnTheScreen();
 });
@@ -61,7 +65,7 @@ it.each([
 ])('opens the page "%s"', async (name, expectedText) => {
   await renderApp({ route: '/settings' });
 
-  fireEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,13 +1,17 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { TFunction } from 'i18next';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { CodeField } from '@/components/ui/code-field';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
-import { type PlatformCredential, useCodeRequest, useCodeSignIn } from '@/hooks/use-sign-in';
+import {
+  useCodeRequestMutation,
+  useCodeSignInMutation,
+  type PlatformCredential,
+} from '@/hooks/use-sign-in';
 import { useToast } from '@/hooks/use-toast';
 import { hasErrorCode } from '@/services/api/api-error';
 
@@ -38,8 +42,8 @@ function getRefusalText(
 export function CodeStep({ email, credentialToLink, onBack }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
-  const signIn = useCodeSignIn();
-  const codeRequest = useCodeRequest();
+  const signIn = useCodeSignInMutation();
+  const codeRequest = useCodeRequestMutation();
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const refusalText = getRefusalText(signIn.error, signIn.variables?.code, t);

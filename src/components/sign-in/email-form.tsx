@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { useCodeRequest } from '@/hooks/use-sign-in';
+import { useCodeRequestMutation } from '@/hooks/use-sign-in';
 import { hasErrorCode } from '@/services/api/api-error';
 
 import { RequestErrorBanner } from './request-error-banner';
@@ -17,7 +17,7 @@ interface EmailFormProps {
 
 export function EmailForm({ email, onChangeEmail, onCodeSent }: EmailFormProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate: requestCode, reset: resetRequest, error, isPending } = useCodeRequest();
+  const { mutate: requestCode, reset: resetRequest, error, isPending } = useCodeRequestMutation();
   const isEmailInvalid = hasErrorCode(error, 'invalid_request');
 
   function handleChangeText(text: string): void {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameForm } from '@/components/account/display-name-form';
 import { Screen } from '@/components/ui/screen';
 import { useSession } from '@/hooks/use-session';
-import { usePlatformSignIn } from '@/hooks/use-sign-in';
+import { usePlatformSignInMutation } from '@/hooks/use-sign-in';
 import { goBack } from '@/services/navigation';
 
 import { CodeStep } from './code-step';
@@ -20,7 +20,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useSession();
   const reason = useSignInReason();
-  const platformSignIn = usePlatformSignIn();
+  const platformSignIn = usePlatformSignInMutation();
   const [typedEmail, setTypedEmail] = useState<string | null>(null);
   const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
   const { identity, credentialToLink } = platformSignIn.data ?? {};

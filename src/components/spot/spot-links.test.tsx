@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { installForecastApp } from '../../../test/forecast-app';
-import { pressButton } from '../../../test/press-button';
+import { pressButton, pressTab } from '../../../test/press-button';
 
 const { torbole, walchensee } = STUB_SPOTS;
 const addUrlListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
@@ -16,7 +16,7 @@ function openExternalLink(route: string) {
 async function openTorboleChat() {
   const app = await installForecastApp();
   await app.openSpot({ spot: torbole, date: '2027-07-16' });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Chat' }));
+  await pressTab('Chat');
   await screen.findByText('No messages yet');
   return app;
 }
@@ -40,7 +40,7 @@ describe.each([
     await act(() => openRoute(`/spot/${walchensee.id}`));
     await screen.findByRole('heading', { name: 'Walchensee' });
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Chat' }));
+    await pressTab('Chat');
 
     expect(await screen.findByText(/conditions at Walchensee/)).toBeOnTheScreen();
     expect(getRoute()).toBe(`/spot/${walchensee.id}/chat`);

@@ -4,7 +4,7 @@ import AppIconArt from '@/assets/images/app-icon.svg';
 
 import { Card } from './card';
 
-export function AppIcon({ size = 112 }: { size?: number }): ReactNode {
+export function AppIcon({ size }: { size: number }): ReactNode {
   return (
     <Card isFlush aria-hidden style={{ width: size, height: size, borderRadius: size / 4 }}>
       <AppIconArt width="100%" height="100%" />

@@ -23,7 +23,6 @@ export function CodeField({
   onChangeText,
   digitCount,
   error,
-  style,
   ...inputProps
 }: CodeFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
@@ -35,7 +34,7 @@ export function CodeField({
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: digitCount }, (_, index) => (

@@ -22,11 +22,10 @@ export function Field({
   hint,
   suffix,
   characterLimit,
-  style,
   ...inputProps
 }: FieldProps): ReactNode {
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <View style={styles.header}>
         <Text variant="label" color="textSecondary" style={styles.label}>
           {inputProps.label}
@@ -51,7 +50,7 @@ export function Field({
   );
 }
 
-export function CharacterCounter({ length, limit }: { length: number; limit: number }): ReactNode {
+function CharacterCounter({ length, limit }: { length: number; limit: number }): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -11,12 +11,10 @@ import {
 import { RADII, SIZES, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-export interface InputProps extends Omit<TextInputProps, 'style'> {
+export interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
-  style?: StyleProp<ViewStyle>;
 }
 
 interface InputBoxProps extends InputProps {
@@ -24,6 +22,7 @@ interface InputBoxProps extends InputProps {
   isCapsule?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** An outlined text input whose `label` only screen readers get. `Field` adds a visible one. */
@@ -34,8 +33,6 @@ export function InputBox({
   leading,
   trailing,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: InputBoxProps): ReactNode {
   const { colors, scheme } = useTheme();
@@ -62,13 +59,11 @@ export function InputBox({
         cursorColor={colors.link}
         maxFontSizeMultiplier={2}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        onFocus={(event) => {
+        onFocus={() => {
           setIsFocused(true);
-          onFocus?.(event);
         }}
-        onBlur={(event) => {
+        onBlur={() => {
           setIsFocused(false);
-          onBlur?.(event);
         }}
         style={[styles.input, { color: colors.text }]}
         {...inputProps}

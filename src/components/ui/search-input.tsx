@@ -17,7 +17,7 @@ interface SearchInputProps extends InputProps {
   isBusy?: boolean;
 }
 
-export function SearchInput({ isBusy = false, style, ...inputProps }: SearchInputProps): ReactNode {
+export function SearchInput({ isBusy = false, ...inputProps }: SearchInputProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -43,7 +43,7 @@ export function SearchInput({ isBusy = false, style, ...inputProps }: SearchInpu
           />
         )
       }
-      style={[getShadowStyle(colors), style]}
+      style={getShadowStyle(colors)}
       {...inputProps}
     />
   );

@@ -9,7 +9,7 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { getOutlineStyle } from './surface-styles';
 import { Text } from './text';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   /** Replaces an abbreviated `label` for screen readers. */

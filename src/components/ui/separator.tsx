@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-export function Separator({ isVertical = false }: { isVertical?: boolean }): ReactNode {
+export function Separator(): ReactNode {
   const { colors } = useTheme();
-  const size = isVertical ? { width: SIZES.separator } : { height: SIZES.separator };
-
-  return <View style={[size, { backgroundColor: colors.separator }]} />;
+  return <View style={{ height: SIZES.separator, backgroundColor: colors.separator }} />;
 }

@@ -19,10 +19,9 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Switch({ label, value, onChange, isDisabled = false }: SwitchProps): ReactNode {
+export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_ON_OFFSET : 0, SHORT_TRANSITION) }],
@@ -38,13 +37,8 @@ export function Switch({ label, value, onChange, isDisabled = false }: SwitchPro
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={toggleValue}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View
         style={[
@@ -74,5 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: RADII.capsule,
   },
   pressed: { opacity: OPACITIES.pressed },
-  disabled: { opacity: OPACITIES.disabled },
 });

@@ -39,7 +39,7 @@ export const account: typeof english = {
     submit: 'Code senden',
     enterCode: 'Code eingeben',
     or: 'oder',
-    terms: 'Mit der Anmeldung akzeptierst du unsere Nutzungsbedingungen und Community-Regeln.',
+    terms: 'Mit der Anmeldung akzeptierst du unsere AGB und Community-Regeln.',
   },
   code: {
     title: 'Du hast Post',
@@ -62,7 +62,7 @@ export const account: typeof english = {
   },
   errors: {
     title: 'Noch nicht angemeldet',
-    rateLimited: 'Zu viele Versuche. Probier es später noch einmal.',
+    rateLimited: 'Zu viele Versuche. Versuch es später noch einmal.',
     mailTitle: 'E-Mail nicht gesendet',
     mail: 'Prüfe die Adresse und versuch es gleich noch einmal.',
     platform: 'Das hat nicht geklappt. Versuch es noch einmal oder nimm deine E-Mail-Adresse.',

@@ -5,7 +5,7 @@ export const alerts: typeof english = {
   minGrade: 'Sag mir Bescheid ab',
   switchLabel: 'Windalarm für {{name}}',
   ownGrade: 'Ab: {{grade}}',
-  locked: 'Gesperrt. Alarme nur mit Pro.',
+  locked: 'Gesperrt. Mit Pro gibt es auch hier Alarme.',
   noFollows: {
     title: 'Folge zuerst einem Spot',
     subtitle: 'Dann schaltest du hier seinen Alarm ein.',

@@ -1,11 +1,8 @@
 import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
-  ownAuthor: 'Du',
-  unnamedAuthor: 'Rider',
-  deletedAuthor: 'Gelöschtes Konto',
   publicNotice: 'Alle können diesen Chat lesen. Bleib freundlich.',
-  loadOlder: 'Ältere Nachrichten anzeigen',
+  loadOlder: 'Ältere Nachrichten zeigen',
   scrollToNewest: 'Zur neuesten Nachricht',
   offline: 'Der Chat braucht Internet',
   flagCount_one: 'Einmal gemeldet',
@@ -22,8 +19,8 @@ export const chat: typeof english = {
     label: 'Nachricht',
     placeholder: 'Nachricht schreiben',
     send: 'Senden',
-    tooLong_one: 'Das ist {{count}} Zeichen zu lang.',
-    tooLong_other: 'Das ist {{count}} Zeichen zu lang.',
+    tooLong_one: 'Das ist {{count}} Zeichen zu viel.',
+    tooLong_other: 'Das sind {{count}} Zeichen zu viel.',
   },
   unsent: {
     sending: 'Wird gesendet …',
@@ -58,7 +55,8 @@ export const chat: typeof english = {
   },
   blocked: {
     title: 'Blockierte Rider',
-    explanation: 'Du siehst keine Nachrichten dieser Rider. Sie erfahren nichts davon.',
+    explanation:
+      'Du siehst keine Nachrichten und Windmeldungen dieser Rider. Sie erfahren nichts davon.',
     unblock: 'Freigeben',
     unblockUser: '{{name}} freigeben',
     emptyTitle: 'Niemand blockiert',

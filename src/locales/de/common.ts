@@ -49,6 +49,7 @@ export const common: typeof english = {
     PT: 'Portugal',
     SI: 'Slowenien',
   },
+  authors: { own: 'Du', unnamed: 'Rider', deleted: 'Gelöschtes Konto' },
   yesterday: 'Gestern',
   today: 'Heute',
   tomorrow: 'Morgen',

@@ -1,6 +1,6 @@
-import type { forecast as englishForecast } from '../en/forecast';
+import type { forecast as english } from '../en/forecast';
 
-export const forecast: typeof englishForecast = {
+export const forecast: typeof english = {
   tabs: { index: 'Prognose', report: 'Melden', chat: 'Chat', info: 'Info', occupancy: 'Boardies' },
   notFound: {
     title: 'Spot nicht gefunden',
@@ -110,7 +110,8 @@ export const forecast: typeof englishForecast = {
     above: 'ab {{min}} m',
     below: 'bis {{max}} m',
     between: 'von {{min}} bis {{max}} m',
-    estimatedRange: 'Fahrbar {{range}} ist unsere Schätzung; du kannst sie unter Info korrigieren.',
+    estimatedRange:
+      'Nach unserer Schätzung fahrbar {{range}}. Unter Info kannst du das korrigieren.',
     reportedRange: 'Laut Community fahrbar {{range}}.',
     station: 'Höhen über Seekartennull ({{datum}}) am Pegel {{name}}.',
     noFit: 'Die Tide passt nicht zu diesem Fenster',
@@ -130,7 +131,7 @@ export const forecast: typeof englishForecast = {
       'Sie ist älter als 48 Stunden und taugt nicht mehr zum Planen. Hol dir eine neue, sobald du Empfang hast.',
   },
   stale: {
-    title: 'Prognose von {{age}}',
+    title: 'Zuletzt berechnet {{age}}',
     message: 'Neuere Wetterdaten haben uns noch nicht erreicht.',
   },
   estimating: {
@@ -150,7 +151,7 @@ export const forecast: typeof englishForecast = {
   credits: {
     disclaimerTitle: 'Eine Prognose ist keine Garantie.',
     disclaimer: 'Sie ersetzt weder amtliche Warnungen noch deinen eigenen Blick aufs Wasser.',
-    updated: 'Stand der Prognose: {{age}}.',
+    updated: 'Die Prognose wurde {{age}} aktualisiert.',
     aiSummary: 'Die Zusammenfassung hat eine KI geschrieben.',
     weather: 'Wetterdaten: {{name}} (angepasst)',
     tide: 'Gezeiten: {{credit}} ({{license}}), nicht zur Navigation.',

@@ -22,12 +22,12 @@ export const home: typeof english = {
     tag: 'Nächste 7 Tage',
     title: 'Keine Session in Sicht',
     message: 'An keinem deiner Spots steht ein sicheres Fenster an. Vielleicht weht es woanders.',
-    action: 'Wind finden',
+    action: 'Woanders Wind finden',
   },
   pending: {
     title: 'Wir schätzen den Wind',
-    message: 'Die erste Vorhersage ist unterwegs. Sie erscheint hier von selbst.',
-    card: 'Die erste Vorhersage ist unterwegs.',
+    message: 'Die erste Prognose ist unterwegs. Sie erscheint hier von selbst.',
+    card: 'Die erste Prognose ist unterwegs.',
   },
   ungraded: {
     title: 'Noch nicht eingestuft',
@@ -35,10 +35,10 @@ export const home: typeof english = {
       'Der Wind gilt auch für deinen neuen Sport. Die Fenster dazu kommen mit der nächsten Aktualisierung.',
   },
   expired: {
-    title: 'Deine Vorhersagen sind abgelaufen',
+    title: 'Deine Prognosen sind abgelaufen',
     message:
-      'Sie sind über 48 Stunden alt, zu alt zum Planen. Aktualisiere sie, um die Bewertungen zu sehen.',
-    card: 'Vorhersage abgelaufen',
+      'Sie sind über 48 Stunden alt, zu alt zum Planen. Aktualisiere sie, um die Fenster zu sehen.',
+    card: 'Prognose abgelaufen',
   },
   locked: {
     title: 'Gesperrt',
@@ -46,5 +46,4 @@ export const home: typeof english = {
     message:
       'Kostenlos siehst du drei Spots. Entferne einen oder hol dir Pro, um die übrigen freizuschalten.',
   },
-  checkInCount: '{{count}} auf dem Wasser',
 };

@@ -7,7 +7,7 @@ export const legal: typeof english = {
     title: 'Sicherheit',
     sections: [
       {
-        title: 'Eine Vorhersage ist keine Garantie',
+        title: 'Eine Prognose ist keine Garantie',
         body: 'Wind, Böen, Gewitter und Gezeiten können von dem abweichen, was Whitecap zeigt, vor allem in den Bergen und mehrere Tage im Voraus. Auch ein Tag ohne Warnung kann gefährlich sein.',
       },
       {
@@ -16,7 +16,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Du entscheidest',
-        body: 'Bewertungen und Materialgrößen sind Richtwerte und kennen dein Können nicht. Beurteile die Lage am Wasser, fahr bei ablandigem Wind nie allein und komm an Land, sobald es donnert.',
+        body: 'Einstufungen und Materialgrößen sind Richtwerte und kennen dein Können nicht. Beurteile die Lage am Wasser, fahr bei ablandigem Wind nie allein und komm an Land, sobald es donnert.',
       },
       {
         title: 'Niemand überwacht Check-ins',
@@ -37,7 +37,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Was andere sehen',
-        body: 'Deine Nachrichten, Windmeldungen und Änderungen an Spot-Infos sind mit deinem Anzeigenamen öffentlich. Meldungen und Bewertungen verbessern die Vorhersage für alle. Check-ins erscheinen nur als Anzahl. Deine E-Mail-Adresse sehen andere nie.',
+        body: 'Deine Nachrichten, Windmeldungen und Änderungen an Spot-Infos sind mit deinem Anzeigenamen öffentlich. Meldungen und Bewertungen verbessern die Prognose für alle. Check-ins erscheinen nur als Anzahl. Deine E-Mail-Adresse sehen andere nie.',
       },
       {
         title: 'Standort und Gewicht',
@@ -45,7 +45,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Andere Unternehmen',
-        body: 'Die Karten kommen von Google. Google erhält dabei deine IP-Adresse und den Kartenausschnitt. Apple und Google wickeln ihre Anmeldung und Zahlungen selbst ab. Werbung kommt von unserem eigenen Server und verfolgt dich nicht. Die KI für die Zusammenfassungen erhält nur Vorhersagedaten.',
+        body: 'Die Karten kommen von Google. Google erhält dabei deine IP-Adresse und den Kartenausschnitt. Apple und Google wickeln ihre Anmeldung und Zahlungen selbst ab. Werbung kommt von unserem eigenen Server und verfolgt dich nicht. Die KI für die Zusammenfassungen erhält nur Prognosedaten.',
       },
       {
         title: 'Deine Daten löschen',
@@ -54,11 +54,11 @@ export const legal: typeof english = {
     ],
   },
   terms: {
-    title: 'Nutzung und Regeln',
+    title: 'AGB und Regeln',
     sections: [
       {
         title: 'Whitecap nutzen',
-        body: 'Whitecap bietet Vorhersagen und Infos aus der Community für den privaten Gebrauch. Wir können nicht zusichern, dass sie richtig oder immer verfügbar sind. Du gehst auf eigene Gefahr aufs Wasser.',
+        body: 'Whitecap bietet Prognosen und Infos aus der Community für den privaten Gebrauch. Wir können nicht zusichern, dass sie richtig oder immer verfügbar sind. Du gehst auf eigene Gefahr aufs Wasser.',
       },
       {
         title: 'Community-Regeln',
@@ -70,7 +70,7 @@ export const legal: typeof english = {
       },
       {
         title: 'Deine Beiträge',
-        body: 'Was du postest, bleibt deins. Du erlaubst uns, es in Whitecap zu zeigen und mit Meldungen und Bewertungen die Vorhersagen zu verbessern, nach dem Löschen deiner Daten ohne deinen Namen.',
+        body: 'Was du postest, bleibt deins. Du erlaubst uns, es in Whitecap zu zeigen und mit Meldungen und Bewertungen die Prognosen zu verbessern, nach dem Löschen deiner Daten ohne deinen Namen.',
       },
       {
         title: 'Whitecap Pro',

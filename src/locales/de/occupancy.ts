@@ -3,7 +3,7 @@ import type { occupancy as english } from '../en/occupancy';
 export const occupancy: typeof english = {
   count: '{{count}} auf dem Wasser',
   privacy: 'Wir zeigen nur die Zahl, nie Namen.',
-  emptyTitle: 'Noch keiner da',
+  emptyTitle: 'Keine Check-ins',
   emptyMessage:
     'Du gehst raus? Check ein, damit andere Bescheid wissen. Deinen Namen zeigen wir nie.',
   errorTitle: 'Gerade keine Zahlen',
@@ -14,8 +14,8 @@ export const occupancy: typeof english = {
   checkedIn: 'Du bist eingecheckt',
   checkedInElsewhere: 'Du bist am Spot {{spot}} eingecheckt',
   since: 'Seit {{time}}',
-  duration: 'Nach 4 Stunden checken wir dich aus.',
-  expiryTime: 'Um {{time}} checken wir dich aus.',
+  duration: 'Dein Check-in endet nach 4 Stunden.',
+  expiryTime: 'Dein Check-in endet um {{time}}.',
   endsOtherCheckIn: 'Das beendet deinen anderen Check-in.',
   offline: 'Zum Ein- und Auschecken brauchst du Internet.',
   safety: {

@@ -5,10 +5,10 @@ export const onboarding: typeof english = {
   welcome: {
     title: 'Wissen, wann’s weht',
     message:
-      'Whitecap findet aus Wettermodellen und Meldungen vom Wasser die besten Stunden an deinen Spots.',
-    disclaimerTitle: 'Eine Vorhersage ist keine Garantie',
+      'Whitecap ermittelt aus Wettermodellen und Meldungen vom Wasser die besten Stunden an deinen Spots.',
+    disclaimerTitle: 'Eine Prognose ist keine Garantie',
     disclaimer:
-      'Sie ersetzt keine amtlichen Warnungen. Prüfe sie und die Lage vor Ort, bevor du rausgehst.',
+      'Sie ersetzt keine amtlichen Warnungen. Prüfe diese und die Lage vor Ort, bevor du rausgehst.',
     accept: 'Verstanden',
   },
   sport: {
@@ -20,9 +20,6 @@ export const onboarding: typeof english = {
     title: 'Deine Einheiten',
     message: 'Du kannst das alles später ändern.',
     example: 'Beispiel',
-    wind: 'Wind',
-    gusts: 'Böen',
-    air: 'Luft',
   },
   location: {
     title: 'Wind in deiner Nähe',

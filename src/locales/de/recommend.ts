@@ -18,7 +18,7 @@ export const recommend: typeof english = {
     denied: 'Du kannst ihn in den Einstellungen deines Handys erlauben.',
     unavailable: 'Prüfe, ob die Ortungsdienste an sind.',
   },
-  picker: { open: 'Um einen Spot suchen', title: 'Suchen rund um …' },
+  picker: { open: 'Rund um einen Spot', title: 'Suchen rund um …' },
   reasons: {
     tide_usable: 'Die Tide passt durchgehend',
     tide_partial: 'Tide passt nur {{times}}',

@@ -41,19 +41,17 @@ export const report: typeof english = {
     dismiss: 'Meldung verwerfen',
     reasons: {
       tooOld: 'Sie war älter als 3 Stunden, als sie bei uns ankam.',
-      inFuture: 'Ihre Uhrzeit liegt in der Zukunft. Prüf die Uhr deines Handys.',
+      inFuture: 'Ihre Uhrzeit liegt in der Zukunft. Prüfe die Uhr deines Handys.',
       limitReached: 'Pro Spot und Tag sind 10 Meldungen möglich.',
       refused: 'Unser Server hat sie nicht angenommen.',
     },
   },
   list: {
     title: 'Letzte Meldungen',
-    you: 'Du',
-    anonymous: 'Anonym',
     gusts: 'Böen {{speed}}',
     older: 'Ältere Meldungen zeigen',
     emptyTitle: 'Noch keine Meldungen',
-    emptyMessage: 'Mach den Anfang. Jede Meldung verbessert die Vorhersage hier, auch bei Flaute.',
+    emptyMessage: 'Mach den Anfang. Jede Meldung verbessert die Prognose hier, auch bei Flaute.',
   },
   rating: {
     title: 'Lagen wir richtig?',
@@ -67,7 +65,7 @@ export const report: typeof english = {
     earlier_one: '{{count}} früheres Fenster',
     earlier_other: '{{count}} frühere Fenster',
     emptyTitle: 'Noch nichts zu bewerten',
-    emptyMessage: 'Sag uns nach dem nächsten Fenster, wie gut die Vorhersage war.',
+    emptyMessage: 'Sag uns nach dem nächsten Fenster, wie gut die Prognose war.',
   },
   prompt: {
     title: 'Ist gerade Wind?',

@@ -3,7 +3,7 @@ import type { search as english } from '../en/search';
 export const search: typeof english = {
   label: 'Spots suchen',
   placeholder: 'Spot, See, Insel oder Land',
-  following: '{{region}} · Gefolgt',
+  following: '{{region}} · Dein Spot',
   statuses: { ready: 'Bereit', learning: 'Lernt', estimating: 'Schätzung', catalogue: 'Katalog' },
   showAll: 'Alle Spots zeigen',
   locate: 'Standort verwenden',

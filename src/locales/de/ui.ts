@@ -1,6 +1,6 @@
-import type { ui as englishUi } from '../en/ui';
+import type { ui as english } from '../en/ui';
 
-export const ui: typeof englishUi = {
+export const ui: typeof english = {
   grades: { fair: 'Okay', good: 'Gut', great: 'Super', epic: 'Episch' },
   answers: { noWindow: 'Kein Fenster', ungraded: 'Noch offen', unsafe: 'Gefährlich' },
   clear: 'Leeren',

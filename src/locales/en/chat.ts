@@ -1,9 +1,6 @@
 export const chat = {
-  ownAuthor: 'You',
-  unnamedAuthor: 'Rider',
-  deletedAuthor: 'Former rider',
   publicNotice: 'Everyone can read this chat. Keep it friendly.',
-  loadOlder: 'Show earlier messages',
+  loadOlder: 'Show older messages',
   scrollToNewest: 'Go to the newest message',
   offline: 'Chat needs a connection',
   flagCount_one: 'Flagged once',
@@ -48,7 +45,7 @@ export const chat = {
   },
   blocked: {
     title: 'Blocked riders',
-    explanation: 'You don’t see messages from these riders. They aren’t told.',
+    explanation: 'You don’t see messages or reports from these riders. They aren’t told.',
     unblock: 'Unblock',
     unblockUser: 'Unblock {{name}}',
     emptyTitle: 'Nobody is blocked',

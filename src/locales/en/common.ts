@@ -47,6 +47,7 @@ export const common = {
     PT: 'Portugal',
     SI: 'Slovenia',
   },
+  authors: { own: 'You', unnamed: 'Rider', deleted: 'Former rider' },
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -27,7 +27,7 @@ export const forecast = {
     rapid_rise: 'Sudden rise',
   },
   warningDetails: {
-    thunderstorm: 'Be off the water before it arrives',
+    thunderstorm: 'Get off the water in good time',
     strong_gusts: 'Up to {{speed}}',
     offshore: 'It carries you away from the shore',
     rapid_rise: 'Jumps to {{speed}} within two hours',
@@ -102,10 +102,10 @@ export const forecast = {
     above: 'above {{min}} m',
     below: 'below {{max}} m',
     between: 'from {{min}} to {{max}} m',
-    estimatedRange: 'Usable {{range}} is our estimate; you can correct it under Info.',
+    estimatedRange: 'We estimate that it is usable {{range}}. You can correct that under Info.',
     reportedRange: 'Riders say it is usable {{range}}.',
     station: 'Heights above chart datum ({{datum}}) at {{name}}.',
-    noFit: 'The tide doesn’t suit this window',
+    noFit: 'The tide doesn’t fit this window',
     partialFit: 'The tide cuts this window short',
   },
   days: {
@@ -119,7 +119,7 @@ export const forecast = {
   expired: {
     title: 'This forecast has expired',
     message:
-      'It is more than 48 hours old, too old to plan a session on. Get a fresh one when you’re connected.',
+      'It is more than 48 hours old, too old to plan by. Get a fresh one when you’re connected.',
   },
   stale: { title: 'Forecast from {{age}}', message: 'Newer weather data hasn’t reached us yet.' },
   estimating: {

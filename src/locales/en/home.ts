@@ -15,7 +15,7 @@ export const home = {
     tag: 'Next 7 days',
     title: 'No session in sight',
     message: 'None of your spots has a safe window coming up. There may be wind somewhere else.',
-    action: 'Find wind nearby',
+    action: 'Find wind elsewhere',
   },
   pending: {
     title: 'Estimating the wind',
@@ -36,5 +36,4 @@ export const home = {
     action: 'Get Pro',
     message: 'The free plan shows three spots. Unfollow one or go Pro to unlock the rest.',
   },
-  checkInCount: '{{count}} on the water',
 };

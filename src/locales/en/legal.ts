@@ -85,7 +85,7 @@ export const legal = {
       measurements: 'Wind measurements',
       terrain: 'Terrain',
       coast: 'Tides and shorelines',
-      software: 'Type and icons',
+      software: 'Font and icons',
       licenses: 'Licence texts',
     },
   },

@@ -56,7 +56,7 @@ export const method = {
     noData: 'No terrain data for this spot yet, so the forecast assumes no shelter.',
   },
   accuracy: {
-    title: 'Average miss',
+    title: 'Average error',
     plainBlend: 'Plain model blend',
     note: 'Against the wind observed here, on days left out of the learning. Shorter is better.',
     tooFewReports: 'Too few reports to measure it yet. Yours will help.',

@@ -11,8 +11,8 @@ export const occupancy = {
   checkedIn: 'You’re checked in',
   checkedInElsewhere: 'You’re checked in at {{spot}}',
   since: 'Since {{time}}',
-  duration: 'We check you out after 4 hours.',
-  expiryTime: 'We check you out at {{time}}.',
+  duration: 'Your check-in ends after 4 hours.',
+  expiryTime: 'Your check-in ends at {{time}}.',
   endsOtherCheckIn: 'This ends your other check-in.',
   offline: 'Checking in and out needs a connection.',
   safety: {

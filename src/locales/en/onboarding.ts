@@ -18,9 +18,6 @@ export const onboarding = {
     title: 'Pick your units',
     message: 'You can change all of this later in Settings.',
     example: 'Example',
-    wind: 'Wind',
-    gusts: 'Gusts',
-    air: 'Air',
   },
   location: {
     title: 'Wind near you',

@@ -9,8 +9,8 @@ export const recommend = {
   },
   start: {
     title: 'Where are you headed?',
-    withMap: 'Move the map to an area or tap a spot, and we’ll rank the beaches around it.',
-    withoutMap: 'Name a spot, and we’ll rank the beaches around it.',
+    withMap: 'Move the map to an area or tap a spot, and we’ll rank the spots around it.',
+    withoutMap: 'Name a spot, and we’ll rank the spots around it.',
   },
   locationHints: {
     denied: 'You can allow it in your phone’s settings.',

@@ -46,8 +46,6 @@ export const report = {
   },
   list: {
     title: 'Recent reports',
-    you: 'You',
-    anonymous: 'A rider',
     gusts: 'Gusts {{speed}}',
     older: 'Show older reports',
     emptyTitle: 'No reports yet',

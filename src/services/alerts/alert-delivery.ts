@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { GRADES } from '@/domain/grade';
 
-import { type ApiClient, type ApiSchemas, unwrapResponse } from '../api/api-client';
+import { unwrapResponse, type ApiClient, type ApiSchemas } from '../api/api-client';
 import { createPersistedStore } from '../storage/persisted-store';
 
 type AlertPresenter = (alert: ApiSchemas['Alert']) => Promise<void>;
 
 /** The alerts that this device has shown and that the server may not have recorded yet. */
-export const unacknowledgedStore = createPersistedStore({
+export const unacknowledgedAlertStore = createPersistedStore({
   name: 'unacknowledged-alerts',
   schema: z.array(z.object({ id: z.uuid(), grade: z.enum(GRADES) })),
   getDefaultState: () => [],
@@ -17,17 +17,19 @@ export const unacknowledgedStore = createPersistedStore({
 let lastDelivery: Promise<unknown> = Promise.resolve();
 
 /** A full disk must not stop delivery, and the store keeps `alerts` in memory. */
-async function saveUnacknowledged(alerts: ApiSchemas['AlertAcknowledgement'][]): Promise<void> {
-  await unacknowledgedStore.saveState(alerts).catch((error: unknown) => {
+async function saveUnacknowledgedAlerts(
+  alerts: ApiSchemas['AlertAcknowledgement'][],
+): Promise<void> {
+  await unacknowledgedAlertStore.saveState(alerts).catch((error: unknown) => {
     console.warn('Could not store the unacknowledged alerts', error);
   });
 }
 
 async function sendAcknowledgements(api: ApiClient): Promise<void> {
-  const alerts = unacknowledgedStore.getState();
+  const alerts = unacknowledgedAlertStore.getState();
   if (alerts.length === 0) return;
   await unwrapResponse(api.POST('/me/alerts/acknowledgements', { body: { alerts } }));
-  await saveUnacknowledged([]);
+  await saveUnacknowledgedAlerts([]);
 }
 
 async function runDelivery(api: ApiClient, showAlert: AlertPresenter): Promise<void> {
@@ -37,7 +39,7 @@ async function runDelivery(api: ApiClient, showAlert: AlertPresenter): Promise<v
   for (const alert of alerts) {
     await showAlert(alert);
     const { id, grade } = alert;
-    await saveUnacknowledged([...unacknowledgedStore.getState(), { id, grade }]);
+    await saveUnacknowledgedAlerts([...unacknowledgedAlertStore.getState(), { id, grade }]);
   }
   await sendAcknowledgements(api);
 }

@@ -33,8 +33,8 @@ it('sends the token and the device id', async () => {
   expect(headers).toMatchObject({ authorization: 'Bearer token-1', 'x-device-id': 'device-1' });
 });
 
-it('rejects with the code and field errors of the problem details', async () => {
-  const problem = { code: 'invalid_request', errors: [{ field: 'windKt', message: 'Too big' }] };
+it('rejects with the status and code of the problem details', async () => {
+  const problem = { code: 'invalid_request' };
 
   const result = callServer((_request, response) => response.status(400).json(problem));
 

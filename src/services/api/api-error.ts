@@ -3,7 +3,6 @@ import { z } from 'zod';
 const problemSchema = z.object({
   code: z.string(),
   detail: z.string().optional(),
-  errors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
 });
 type Problem = z.infer<typeof problemSchema>;
 
@@ -15,17 +14,15 @@ export class ApiError extends Error {
   readonly status: number;
   /** The server's stable error code, `network_error` or `unexpected_response`. */
   readonly code: string;
-  readonly errors: NonNullable<Problem['errors']>;
 
   constructor(status: number, problem: Problem, options?: ErrorOptions) {
     super(problem.detail ?? `Request failed: status=${status}, code=${problem.code}`, options);
     this.status = status;
     this.code = problem.code;
-    this.errors = problem.errors ?? [];
   }
 }
 
-/** `body` holds RFC 9457 problem details, unless a proxy answered in the server's place. */
+/** `body` holds RFC 9457 problem details, unless a proxy answered instead of the server. */
 export function createResponseError(status: number, body: unknown): ApiError {
   return new ApiError(
     status,

@@ -17,9 +17,9 @@ const queueEntrySchema = z.object({
     note: z.string(),
     source: z.enum(['voluntary', 'prompted']),
   }),
-  /** True once an attempt has failed for a reason that can pass. */
+  /** True once an attempt has failed for a transient reason. */
   isDeferred: z.boolean(),
-  /** Set when the server has refused the report for good. The entry is then not sent again. */
+  /** Set when the server has refused the report permanently. The entry is then not sent again. */
   rejectionReason: rejectionReasonSchema.nullable(),
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;

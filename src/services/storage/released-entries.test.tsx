@@ -1,13 +1,14 @@
 import { chatDraftStore, measurementDraftStore, noteDraftStore } from '@/services/draft-stores';
 
 import { memoryAsyncStorage } from '../../../test/memory-async-storage';
-import { unacknowledgedStore } from '../alerts/alert-delivery';
+import { unacknowledgedAlertStore } from '../alerts/alert-delivery';
 import { alertGradeStore } from '../alerts/alert-grade-store';
 import { unsentMessageStore } from '../chat/unsent-message-store';
 import { getDeviceId } from '../device-id';
 import { unfinishedPurchaseStore } from '../pro-purchase';
 import { guestChoiceStore } from '../profile-sync';
-import { checkInRecordStore, promptScheduleStore } from '../reports/prompt-stores';
+import { checkInRecordStore } from '../reports/check-in-record-store';
+import { promptScheduleStore } from '../reports/prompt-schedule-store';
 import { reportQueueStore } from '../reports/report-queue';
 import { profileStore } from '../session-store';
 import { settingsStore } from '../settings-store';
@@ -121,7 +122,7 @@ it('restores every value that release 1.0.0 stored', async () => {
     'store:report-note-drafts': noteDraftStore.getState(),
     'store:report-queue': reportQueueStore.getState(),
     'store:settings': settingsStore.getState(),
-    'store:unacknowledged-alerts': unacknowledgedStore.getState(),
+    'store:unacknowledged-alerts': unacknowledgedAlertStore.getState(),
     'store:unfinished-purchase': unfinishedPurchaseStore.getState(),
     'store:unsent-messages': unsentMessageStore.getState(),
     'store:wind-prompt': promptScheduleStore.getState(),

@@ -1,14 +1,14 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { adjustChart, findChart, installForecastApp } from '../../../../test/forecast-app';
 import { listUpcomingDays } from '../day-forecast';
-import { buildChartLayout } from './chart-layout';
+import { ChartCard } from './chart-card';
+import { ChartLegend } from './chart-legend';
 import { ChartSlider } from './chart-slider';
 import { CursorReadout } from './cursor-readout';
-import { createCursorStore } from './cursor-store';
 import { ScrubArea } from './scrub-area';
 import { WindCallouts } from './wind-callouts';
 import { WindCursor } from './wind-cursor';
@@ -58,33 +58,49 @@ it('stops the cursor at the last hour when the finger leaves the plot', async ()
   expect(await findChart()).toHaveAccessibilityValue({ text: /^21:00/ });
 });
 
-it('re-renders only the readout and the cursor while scrubbing', async () => {
-  const renderedNames = new Set();
-  const { launchApp, forecast } = await installForecastApp({ routes: { chart: ProfiledChart } });
-  const [day] = listUpcomingDays(forecast, Date.now());
-  const layout = buildChartLayout(forecast, day, { width: 355, windUnit: 'kt' });
-  const cursorProps = { layout, cursorStore: createCursorStore(day, Date.now()) };
+it('re-renders only the slider, the readout and the cursor while scrubbing', async () => {
+  const { openSpot } = await installForecastApp();
+  await openSpot();
+  await findChart();
+  const components = [
+    ChartCard,
+    ChartSlider,
+    CursorReadout,
+    ScrubArea,
+    WindPlot,
+    WindLabels,
+    WindCursor,
+    WindCallouts,
+    ChartLegend,
+  ];
+  // A component that renders passes a new props object to its first child.
+  const getOutputProps = (component) => screen.UNSAFE_getByType(component).children[0].props;
+  const propsBefore = components.map(getOutputProps);
 
+  scrubTo(5000);
+
+  const renderedComponents = components.filter(
+    (component, index) => getOutputProps(component) !== propsBefore[index],
+  );
+  expect(renderedComponents).toEqual([ChartSlider, CursorReadout, WindCursor]);
+});
+
+it('commits once for several scrub events within one hour', async () => {
+  const onRender = jest.fn();
+  const { launchApp, forecast } = await installForecastApp({ routes: { chart: ProfiledChart } });
   function ProfiledChart() {
-    const parts = { CursorReadout, WindPlot, WindLabels, WindCursor, WindCallouts };
     return (
-      <ChartSlider {...cursorProps}>
-        <ScrubArea {...cursorProps}>
-          {Object.entries(parts).map(([name, Part]) => (
-            <Profiler key={name} id={name} onRender={() => renderedNames.add(name)}>
-              <Part {...cursorProps} />
-            </Profiler>
-          ))}
-        </ScrubArea>
-      </ChartSlider>
+      <Profiler id="chart" onRender={onRender}>
+        <ChartCard forecast={forecast} day={day} />
+      </Profiler>
     );
   }
-
+  const [day] = listUpcomingDays(forecast, Date.now());
   await launchApp('/chart');
   await findChart();
-  renderedNames.clear();
+  onRender.mockClear();
 
-  scrubTo(layout.getX(Date.parse(NOON)));
+  for (const x of [38, 40, 42]) scrubTo(x);
 
-  expect([...renderedNames]).toEqual(['CursorReadout', 'WindCursor']);
+  expect(onRender).toHaveBeenCalledTimes(1);
 });

@@ -67,7 +67,7 @@ export function clampLabelX(x: number, labelWidth: number, { width }: ChartLayou
   return Math.min(x, width - labelWidth / 2 - 2);
 }
 
-export interface SeriesPoint {
+interface SeriesPoint {
   x: number;
   /** Null interrupts the series. */
   y: number | null;

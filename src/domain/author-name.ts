@@ -3,5 +3,5 @@ import type { TFunction } from 'i18next';
 import type { ChatAuthor } from '@/domain/chat';
 
 export function getAuthorName(author: ChatAuthor | null, t: TFunction): string {
-  return author ? (author.displayName ?? t('chat.unnamedAuthor')) : t('chat.deletedAuthor');
+  return author ? (author.displayName ?? t('common.authors.unnamed')) : t('common.authors.deleted');
 }

@@ -12,7 +12,7 @@ import { CREDIT_GROUPS } from '@/constants/credits';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import { goBack } from '@/services/navigation';
 
-export function SourcesScreen(): ReactNode {
+export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
 

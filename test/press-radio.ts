@@ -1,5 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-export async function pressRadio(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
