@@ -82,7 +82,7 @@ export function computeSampleConditions(
   return {
     windKt: (synopticKt + thermalKt) * (1 + 0.1 * getNoise(2)) + 5 * convection,
     thermalKt,
-    gustFactor: regime.gustFactor + 0.05 * getNoise(3) + 0.5 * convection,
+    gustFactor: Math.max(regime.gustFactor, 1.65 * convection) + 0.05 * getNoise(3),
     dirDeg: computeResultantDirDeg([
       { speedKt: synopticKt, dirDeg: climate.synopticDirDeg + regime.veerDeg + 10 * getNoise(4) },
       { speedKt: thermalKt, dirDeg: climate.thermalDirDeg },
