@@ -18,23 +18,17 @@ CREATE TABLE IF NOT EXISTS spots (
   created_by CHAR(36) CHARACTER SET ascii NULL,
   added_at DATETIME(3) NULL,
   curated_rank INT NOT NULL DEFAULT 0,
+  -- Normalised spellings of the name and the keywords.
+  search_terms JSON NOT NULL,
   -- Digest of the catalogue entry, so that a start skips the unchanged ones.
   catalogue_hash CHAR(64) CHARACTER SET ascii NULL,
-  -- The latest value keys the cached search responses of all instances.
+  -- The cursor by which each instance updates its in-memory replica.
   row_updated_at TIMESTAMP(6) NOT NULL DEFAULT CURRENT_TIMESTAMP(6) ON UPDATE CURRENT_TIMESTAMP(6),
   INDEX (row_updated_at),
-  INDEX (lat, lon),
-  INDEX (curated_rank),
-  INDEX (country, curated_rank),
-  INDEX (status, curated_rank),
   FOREIGN KEY (created_by) REFERENCES users (id) ON DELETE SET NULL
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 
--- Normalised names and keywords. A search reads only the index range of each word's prefix.
-CREATE TABLE IF NOT EXISTS spot_search_terms (
-  term VARCHAR(160) COLLATE utf8mb4_bin NOT NULL,
-  spot_id CHAR(36) CHARACTER SET ascii NOT NULL,
-  priority SMALLINT NOT NULL,
-  PRIMARY KEY (term, spot_id),
-  FOREIGN KEY (spot_id) REFERENCES spots (id) ON DELETE CASCADE
+-- A writer of a replicated table locks that table's row until it commits.
+CREATE TABLE IF NOT EXISTS write_locks (
+  table_name VARCHAR(64) CHARACTER SET ascii NOT NULL PRIMARY KEY
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;

@@ -38,8 +38,10 @@ CREATE TABLE IF NOT EXISTS forecasts (
   days JSON NOT NULL,
   -- The computed part of the response, as gzip-compressed JSON.
   content MEDIUMBLOB NOT NULL,
+  -- The cursor by which each instance updates its in-memory replica.
+  row_updated_at TIMESTAMP(6) NOT NULL DEFAULT CURRENT_TIMESTAMP(6),
   PRIMARY KEY (spot_id, sport),
-  INDEX (updated_at),
+  INDEX (row_updated_at),
   FOREIGN KEY (spot_id) REFERENCES spots (id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_520_ci;
 

@@ -7,9 +7,13 @@ import type { ReceiptClient } from './clients/receipts/receipt-client.ts';
 import type { WeatherClient } from './clients/weather-client.ts';
 import type { Config } from './config.ts';
 import { createDatabase, type Database } from './db/database.ts';
+import { createReplica, type Replica } from './db/replica.ts';
+import type { Sport } from './domain/enums.ts';
 import type { Clock } from './domain/time.ts';
 import { createForecastCache, type ForecastCache } from './features/forecasts/forecast-cache.ts';
-import { createSearchCache, type SearchCache } from './features/spots/search-cache.ts';
+import { type Outlook, selectChangedOutlooks } from './features/recommendations/queries.ts';
+import { type IndexedSpot, selectChangedSpots } from './features/spots/queries.ts';
+import { createSearchCache, type SearchCache } from './features/spots/search-response.ts';
 import { type BackgroundTasks, createBackgroundTasks } from './jobs/background-tasks.ts';
 import { createEventBus, type EventBus } from './realtime/event-bus.ts';
 
@@ -35,6 +39,8 @@ export interface Connections {
 export interface Dependencies extends ExternalDependencies, Connections {
   forecastCache: ForecastCache;
   searchCache: SearchCache;
+  spotReplica: Replica<IndexedSpot>;
+  outlookReplicas: Record<Sport, Replica<Outlook>>;
 }
 
 function openConnections({ config, logger }: ExternalDependencies): Connections {
@@ -49,10 +55,19 @@ export function createDependencies(
   external: ExternalDependencies,
   connections: Connections = openConnections(external),
 ): Dependencies {
+  const { database } = connections;
+  const createOutlookReplica = (sport: Sport): Replica<Outlook> =>
+    createReplica((cursor) => selectChangedOutlooks(database, sport, cursor));
   return {
     ...external,
     ...connections,
-    forecastCache: createForecastCache(connections.database),
-    searchCache: createSearchCache(connections.database, external.clock),
+    forecastCache: createForecastCache(database),
+    searchCache: createSearchCache(),
+    spotReplica: createReplica((cursor) => selectChangedSpots(database, cursor)),
+    outlookReplicas: {
+      windsurf: createOutlookReplica('windsurf'),
+      kitesurf: createOutlookReplica('kitesurf'),
+      wingfoil: createOutlookReplica('wingfoil'),
+    },
   };
 }

@@ -30,6 +30,13 @@ runEntryPoint(async () => {
   });
 
   await prepareDatabase(dependencies);
+  // Otherwise the first requests would wait for whole tables.
+  for (const replica of [
+    dependencies.spotReplica,
+    ...Object.values(dependencies.outlookReplicas),
+  ]) {
+    await replica.loadSnapshot();
+  }
   const { port, stopServer } = await startServer(dependencies, jobs);
   registerShutdownHandler(stopServer);
   logger.info({ port }, 'Server listening');

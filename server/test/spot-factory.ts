@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { requireSpot } from '../src/features/spots/queries.ts';
+import { buildSearchTerms } from '../src/features/spots/search-terms.ts';
 import { insertRow } from './factories.ts';
 
 /** A ready, non-thermal, non-tidal sea spot that faces west. */
@@ -27,9 +28,9 @@ export function buildCatalogueEntry(overrides = {}) {
   return { ...buildSpotFields(), aliases: [], regionTranslations: {}, rank: 1, ...overrides };
 }
 
-/** Inserts a spot without search terms. */
 export async function createSpot(dependencies, overrides = {}) {
   const row = { ...buildSpotFields(), regionTranslations: '{}', modelMix: '{}', ...overrides };
-  await insertRow(dependencies, 'spots', row);
+  const searchTerms = JSON.stringify(buildSearchTerms(row.name, []));
+  await insertRow(dependencies, 'spots', { ...row, searchTerms });
   return requireSpot(dependencies.database, row.id);
 }

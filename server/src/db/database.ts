@@ -10,12 +10,6 @@ export type Database = Pool;
 /** The pool, or the connection of a transaction. */
 export type Queryable = Pool | PoolConnection;
 
-/** Part of a statement, with the values of its placeholders. */
-export interface SqlFragment {
-  sql: string;
-  values: unknown[];
-}
-
 export const CONNECTION_LIMIT = 24;
 export const QUEUE_LIMIT = 2000;
 const CONNECT_TIMEOUT_MS = 3000;
@@ -29,6 +23,8 @@ const SESSION_STATEMENTS = [
   "SET sql_mode = 'STRICT_ALL_TABLES,ONLY_FULL_GROUP_BY'",
   // A count that follows a row lock must see the rows of the transaction that held the lock.
   'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+  // In a zone with daylight saving time, a TIMESTAMP cursor is ambiguous for an hour each year.
+  "SET time_zone = '+00:00'",
   // In seconds. By default, the session of an unreachable client keeps its locks for hours.
   'SET SESSION wait_timeout = 60, innodb_lock_wait_timeout = 5',
 ];

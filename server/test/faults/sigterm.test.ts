@@ -63,12 +63,12 @@ describe('SIGTERM', PROCESS_TEST_OPTIONS, () => {
     const proxy = await startDatabaseProxy(server.config.DATABASE_URL);
     const { api, stopProcess } = await startProcess({ DATABASE_URL: proxy.url });
     const stopDuringSearch = async () => {
-      await proxy.stallResponseTo('atlantis');
+      await proxy.stallResponseTo('search_terms');
       proxy.stallServer();
       return stopProcess('SIGTERM');
     };
 
-    const results = await Promise.all([stopDuringSearch(), api.get('/spots?query=atlantis')]);
+    const results = await Promise.all([stopDuringSearch(), api.get('/spots')]);
 
     expect(results).toMatchObject([{ exitCode: 0 }, { status: 503 }]);
   });

@@ -12,7 +12,6 @@ interface ForecastRevision {
   spotId: string;
   status: SpotStatus;
   version: string | null;
-  reportCount: number;
 }
 
 export interface ForecastCache {
@@ -29,8 +28,7 @@ async function selectForecastRevisions(
 ): Promise<(ForecastRevision | undefined)[]> {
   const rows = await selectRows<ForecastRevision>(
     queryable,
-    `SELECT spots.id AS spotId, status, version,
-       (SELECT COUNT(*) FROM wind_reports WHERE spot_id = spots.id) AS reportCount
+    `SELECT spots.id AS spotId, status, version
      FROM spots LEFT JOIN forecast_states ON forecast_states.spot_id = spots.id
      WHERE spots.id IN (?)`,
     [uniq(spotIds)],

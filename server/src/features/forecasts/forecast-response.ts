@@ -4,6 +4,7 @@ import type { Language, Sport } from '../../domain/enums.ts';
 import { SPORT_PROFILES } from '../../domain/forecast/sport-profiles.ts';
 import { REQUIRED_REPORT_COUNT } from '../../domain/learning/spot-status.ts';
 import { SerializedJson } from '../../http/serialized-json.ts';
+import { countSpotReports } from '../reports/queries.ts';
 import { requireSpot } from '../spots/queries.ts';
 import type { Spot } from '../spots/schemas.ts';
 import { listSummaries } from '../summaries/service.ts';
@@ -38,16 +39,19 @@ function buildEmptyForecast(spot: Spot, sport: Sport, source: WeatherSource): Co
 async function buildSpotForecast(
   { database, weather }: Dependencies,
   query: ForecastQuery,
-  reportCount: number,
 ): Promise<SpotForecast> {
   const spot = await requireSpot(database, query.spotId);
   const forecast =
     (await selectComputedForecast(database, spot.id, query.sport)) ??
     buildEmptyForecast(spot, query.sport, weather.source);
+  const [summaries, reportCount] = await Promise.all([
+    listSummaries(database, query),
+    countSpotReports(database, spot.id),
+  ]);
   return {
     spot,
     ...forecast,
-    summaries: await listSummaries(database, query),
+    summaries,
     learning: { ...forecast.learning, reportCount, requiredReportCount: REQUIRED_REPORT_COUNT },
   };
 }
@@ -63,7 +67,7 @@ export async function getForecastResponse(
   const cachedResponse = responses.get(key);
   if (cachedResponse) return cachedResponse;
 
-  const forecast = await buildSpotForecast(dependencies, query, revision?.reportCount ?? 0);
+  const forecast = await buildSpotForecast(dependencies, query);
   const response = new SerializedJson(forecast);
   responses.set(key, response);
   return response;

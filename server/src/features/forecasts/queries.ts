@@ -1,4 +1,5 @@
 import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
+import { lockReplicatedTable } from '../../db/replica.ts';
 import type { Sport } from '../../domain/enums.ts';
 import { compressJson, decompressJson } from './compressed-json.ts';
 import type { ForecastDay, SpotForecast } from './schemas.ts';
@@ -43,7 +44,7 @@ export async function selectComputedForecast(
 }
 
 export async function upsertComputedForecasts(
-  queryable: Queryable,
+  transaction: Queryable,
   spotId: string,
   forecasts: readonly ComputedForecast[],
 ): Promise<void> {
@@ -56,11 +57,13 @@ export async function upsertComputedForecasts(
       await compressJson(forecast),
     ]),
   );
+  await lockReplicatedTable(transaction, 'forecasts');
   await executeStatement(
-    queryable,
+    transaction,
     `INSERT INTO forecasts (spot_id, sport, updated_at, days, content) VALUES ?
      ON DUPLICATE KEY UPDATE
-       updated_at = VALUES(updated_at), days = VALUES(days), content = VALUES(content)`,
+       updated_at = VALUES(updated_at), days = VALUES(days), content = VALUES(content),
+       row_updated_at = CURRENT_TIMESTAMP(6)`,
     [rows],
   );
 }

@@ -44,12 +44,6 @@ export async function publishForecast(
   await deleteUnendedWindows(transaction, spotId, now);
   await insertSessionWindows(transaction, spotId, windows);
 
-  const forecasts = gradedSports.map(({ sport, days }) => ({
-    ...formatSportFields(spotId, sport, days, tidesM),
-    ...sharedFields,
-  }));
-  await upsertComputedForecasts(transaction, spotId, forecasts);
-
   const dayFacts = gradedSports.flatMap(({ sport, days }) =>
     days.map((day) => ({
       sport,
@@ -58,6 +52,13 @@ export async function publishForecast(
     })),
   );
   await replaceSummaryFacts(transaction, spotId, dayFacts, now);
+
+  const forecasts = gradedSports.map(({ sport, days }) => ({
+    ...formatSportFields(spotId, sport, days, tidesM),
+    ...sharedFields,
+  }));
+  // Last, because it blocks the forecasts of all other spots until the commit.
+  await upsertComputedForecasts(transaction, spotId, forecasts);
 }
 
 /**

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { insertRow } from '../../../test/factories.ts';
+import { createUser } from '../../../test/factories.ts';
 import {
   createDailyWind,
   createFakeWeather,
@@ -159,15 +159,10 @@ describe('caching', () => {
   it('counts a new report at once', async () => {
     const spot = await createSpotWithWind(() => ({ windKt: 10 }));
     await fetchForecast(server, spot);
-    const time = server.clock.getTime();
+    const { headers } = await createUser(server);
+    const report = { id: randomUUID(), time: server.clock.getTime(), windKt: 12 };
 
-    await insertRow(server, 'wind_reports', {
-      id: randomUUID(),
-      spotId: spot.id,
-      time,
-      windKt: 12,
-      createdAt: time,
-    });
+    await server.api.post(`/spots/${spot.id}/reports`).set(headers).send(report);
 
     expect((await fetchForecast(server, spot)).learning.reportCount).toBe(1);
   });

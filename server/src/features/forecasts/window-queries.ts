@@ -9,6 +9,7 @@ export interface WindowFilter {
   /** Date in each spot's time zone. */
   date?: string;
   start?: Date;
+  isSafe?: boolean;
   /** Selects the windows that have not ended at this time. */
   endsAfter?: Date;
   /** Selects the windows that have ended at this time. */
@@ -30,6 +31,7 @@ export async function selectStoredWindows(
     'sport = ?': filter.sport,
     'local_date = ?': filter.date,
     'start_time = ?': filter.start,
+    'is_safe = ?': filter.isSafe,
     'end_time > ?': filter.endsAfter,
     'end_time <= ?': filter.endedBy,
   }).filter(([, value]) => value !== undefined);

@@ -1,4 +1,5 @@
 import { executeStatement, type Queryable, selectRow } from '../../db/database.ts';
+import { lockReplicatedTable } from '../../db/replica.ts';
 import type { SpotFit } from '../../domain/learning/spot-fit.ts';
 import type { SpotTerrain } from '../../domain/terrain/terrain-factors.ts';
 
@@ -27,6 +28,7 @@ export async function upsertSpotFit(
   transaction: Queryable,
   { spotId, fit, fittedAt }: { spotId: string; fit: SpotFitRecord; fittedAt: Date },
 ): Promise<void> {
+  await lockReplicatedTable(transaction, 'spots');
   await executeStatement(
     transaction,
     'UPDATE spots SET model_mix = ?, variant_id = ? WHERE id = ?',

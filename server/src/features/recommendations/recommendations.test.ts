@@ -113,6 +113,40 @@ describe('ranking', () => {
   });
 });
 
+describe('after an earlier request', () => {
+  it.each([
+    ['calm', () => ({ windKt: 5 })],
+    ['offshore', createDailyWind(13, 17, { windKt: 22, dirDeg: 90 })],
+  ])('omits a window at once when another instance stores %s wind', async (_title, getValues) => {
+    const spot = await createSpot(server);
+    await createForecast(server, spot, getAfternoonWind);
+    await createForecastSpot({ slug: 'unchanged' });
+    await fetchList();
+
+    await createForecast(await server.addInstance(), spot, getValues);
+
+    expect(await fetchSlugs()).toEqual(['unchanged']);
+  });
+
+  it('includes a new spot at once', async () => {
+    await createForecastSpot({ slug: 'near' });
+    await fetchList();
+
+    await createForecastSpot({ slug: 'new', lat: 54.5 });
+
+    expect(await fetchSlugs()).toEqual(['near', 'new']);
+  });
+
+  it('omits a window that has ended since', async () => {
+    await createForecastSpot();
+    await fetchList();
+
+    server.clock.setTime('2027-07-15T15:00:00Z');
+
+    expect(await fetchSlugs()).toEqual([]);
+  });
+});
+
 describe('tide', () => {
   it('ranks the spot outside its tide range below one with equal wind', async () => {
     await createTidalSpot('buesum', { minM: 5.5, maxM: null });

@@ -1,49 +1,83 @@
-import { orderBy, round } from 'es-toolkit';
+import { orderBy, round, uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { computeRankScore, rankCandidates } from '../../domain/recommendation.ts';
-import { selectForecastOverviews } from '../forecasts/queries.ts';
-import { selectSessionWindows } from '../forecasts/window-queries.ts';
-import { selectSpotsByIds } from '../spots/queries.ts';
+import { computeDistanceKm } from '../../domain/distance.ts';
+import { FORECAST_MAX_AGE_MS } from '../../domain/forecast/forecast-age.ts';
+import { type Candidate, computeRankScore, rankCandidates } from '../../domain/recommendation.ts';
+import type { SessionWindow } from '../forecasts/schemas.ts';
+import type { Spot } from '../spots/schemas.ts';
 import { getUsableTideRanges } from '../tides/service.ts';
 import { getTideStation } from '../tides/stations.ts';
-import {
-  type CandidateWindow,
-  selectAreaCoverage,
-  selectCandidateWindows,
-  selectNextRideableDate,
-} from './queries.ts';
+import type { Outlook } from './queries.ts';
 import { buildReason } from './reason.ts';
 import type { Recommendation, RecommendationList, RecommendationQuery } from './schemas.ts';
 
 export const MAX_RECOMMENDATION_COUNT = 20;
 
-async function loadRecommendations(
+interface ForecastSpot {
+  spot: Spot;
+  distanceKm: number;
+  outlook: Outlook;
+}
+
+interface Area {
+  spotCount: number;
+  /** The spots whose forecast has not expired. */
+  forecastSpots: ForecastSpot[];
+}
+
+interface CandidateWindow extends Candidate, ForecastSpot {
+  window: SessionWindow;
+}
+
+async function loadArea(
+  { spotReplica, outlookReplicas }: Dependencies,
+  query: RecommendationQuery,
+  now: Date,
+): Promise<Area> {
+  const [spots, outlooks] = await Promise.all([
+    spotReplica.loadSnapshot(),
+    outlookReplicas[query.sport].loadSnapshot(),
+  ]);
+  const area: Area = { spotCount: 0, forecastSpots: [] };
+  for (const { spot } of spots.rowsBySpotId.values()) {
+    const distanceKm = computeDistanceKm(query, spot);
+    if (distanceKm > query.radiusKm) continue;
+    area.spotCount++;
+    const outlook = outlooks.rowsBySpotId.get(spot.id);
+    if (outlook && now.getTime() - outlook.updatedAt.getTime() <= FORECAST_MAX_AGE_MS) {
+      area.forecastSpots.push({ spot, distanceKm: round(distanceKm, 1), outlook });
+    }
+  }
+  return area;
+}
+
+function hasEnded(window: SessionWindow, now: Date): boolean {
+  return Date.parse(window.end) <= now.getTime();
+}
+
+function listCandidates({ forecastSpots }: Area, date: string, now: Date): CandidateWindow[] {
+  return forecastSpots.flatMap(({ spot, distanceKm, outlook }) =>
+    outlook.safeWindows
+      .filter((window) => window.date === date && !hasEnded(window, now))
+      .map((window) => {
+        const { spotId, score, tideFit } = window;
+        return { spotId, score, tideFit, distanceKm, spot, outlook, window };
+      }),
+  );
+}
+
+async function buildRecommendations(
   queryable: Queryable,
   candidates: CandidateWindow[],
-  { sport, date }: RecommendationQuery,
   now: Date,
 ): Promise<Recommendation[]> {
-  const spotIds = candidates.map(({ spotId }) => spotId);
-  const [spots, windows, overviews] = await Promise.all([
-    selectSpotsByIds(queryable, spotIds),
-    selectSessionWindows(queryable, { spotIds, sport, date, endsAfter: now }),
-    selectForecastOverviews(queryable, spotIds, sport),
-  ]);
-  const tidalSpots = spots.filter(({ isTidal }) => isTidal);
+  const tidalSpots = candidates.filter(({ tideFit }) => tideFit !== null).map(({ spot }) => spot);
   const tideRanges = await getUsableTideRanges(queryable, tidalSpots);
 
-  const recommendations = candidates.flatMap(({ spotId, start, distanceKm }) => {
-    const spot = spots.find(({ id }) => id === spotId);
-    const overview = overviews.find((each) => each.spotId === spotId);
-    const window = windows.find(
-      (each) => each.spotId === spotId && each.start === start.toISOString(),
-    );
-    // A refresh between the two reads may have replaced the window.
-    if (!spot || !overview || !window?.isSafe) return [];
-
-    const tide = { station: getTideStation(spot.slug), usableRange: tideRanges.get(spotId) };
+  const recommendations = candidates.map(({ spot, window, distanceKm, outlook }) => {
+    const tide = { station: getTideStation(spot.slug), usableRange: tideRanges.get(spot.id) };
     const reason = buildReason(window, tide, now);
     return {
       spot,
@@ -53,35 +87,42 @@ async function loadRecommendations(
       distanceKm,
       reason,
       isEstimate: spot.status === 'catalogue' || spot.status === 'estimating',
-      warningTypes: overview.days.find((day) => day.date === date)?.warningTypes ?? [],
-      updatedAt: overview.updatedAt,
+      warningTypes: outlook.days.find(({ date }) => date === window.date)?.warningTypes ?? [],
+      updatedAt: outlook.updatedAt,
     };
   });
   return orderBy(recommendations, ['rankScore'], ['desc']);
 }
 
-async function findEmptyReason(
-  queryable: Queryable,
-  query: RecommendationQuery,
-  now: Date,
-): Promise<RecommendationList['emptyReason']> {
-  const { spotCount, forecastCount } = await selectAreaCoverage(queryable, query, now);
+function getEmptyReason({ spotCount, forecastSpots }: Area): RecommendationList['emptyReason'] {
   if (spotCount === 0) return 'no_spots';
-  return forecastCount === 0 ? 'no_forecast' : 'no_window';
+  return forecastSpots.length === 0 ? 'no_forecast' : 'no_window';
+}
+
+/** Prefers the dates after `date` to those before it. */
+function findNextRideableDate({ forecastSpots }: Area, date: string, now: Date): string | null {
+  const windows = forecastSpots
+    .flatMap(({ outlook }) => outlook.safeWindows)
+    .filter((window) => window.date !== date && window.tideFit !== 0 && !hasEnded(window, now));
+  const rideableDates = uniq(windows.map((window) => window.date)).sort();
+  return rideableDates.find((rideableDate) => rideableDate > date) ?? rideableDates[0] ?? null;
 }
 
 export async function listRecommendations(
-  { database, clock, weather }: Dependencies,
+  dependencies: Dependencies,
   query: RecommendationQuery,
 ): Promise<RecommendationList> {
+  const { database, clock, weather } = dependencies;
   const now = clock.getTime();
-  const candidates = rankCandidates(await selectCandidateWindows(database, query, now));
+  const area = await loadArea(dependencies, query, now);
+  const candidates = rankCandidates(listCandidates(area, query.date, now));
   const bestCandidates = candidates.slice(0, MAX_RECOMMENDATION_COUNT);
-  const recommendations = await loadRecommendations(database, bestCandidates, query, now);
+  const recommendations = await buildRecommendations(database, bestCandidates, now);
   const isRideable = recommendations.some(({ reason }) => reason.type !== 'tide_unusable');
-  const [emptyReason, nextRideableDate] = await Promise.all([
-    recommendations.length > 0 ? null : findEmptyReason(database, query, now),
-    isRideable ? null : selectNextRideableDate(database, query, now),
-  ]);
-  return { recommendations, emptyReason, nextRideableDate, source: weather.source };
+  return {
+    recommendations,
+    emptyReason: recommendations.length > 0 ? null : getEmptyReason(area),
+    nextRideableDate: isRideable ? null : findNextRideableDate(area, query.date, now),
+    source: weather.source,
+  };
 }

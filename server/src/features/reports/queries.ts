@@ -1,4 +1,5 @@
 import { executeStatement, type Queryable, selectRow, selectRows } from '../../db/database.ts';
+import { lockReplicatedTable } from '../../db/replica.ts';
 import type { TimeRange } from '../../domain/local-time.ts';
 import { convertToAuthor } from '../users/author.ts';
 import type { WindReport } from './schemas.ts';
@@ -88,9 +89,10 @@ export async function insertWindReport(
 }
 
 export async function updateEstimatingSpotToLearning(
-  queryable: Queryable,
+  transaction: Queryable,
   spotId: string,
 ): Promise<void> {
   const sql = "UPDATE spots SET status = 'learning' WHERE id = ? AND status = 'estimating'";
-  await executeStatement(queryable, sql, [spotId]);
+  await lockReplicatedTable(transaction, 'spots');
+  await executeStatement(transaction, sql, [spotId]);
 }

@@ -1,4 +1,4 @@
-import type { Queryable } from '../../db/database.ts';
+import type { Database, Queryable } from '../../db/database.ts';
 import { isDuplicateKeyError } from '../../db/errors.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -6,6 +6,7 @@ import { REQUIRED_REPORT_COUNT } from '../../domain/learning/spot-status.ts';
 import { getLocalDate, getLocalDayRange } from '../../domain/local-time.ts';
 import { HOUR_MS } from '../../domain/time.ts';
 import { createValidationError, ProblemError } from '../../http/problem.ts';
+import { renewForecastVersion } from '../forecasts/state-queries.ts';
 import { requireSpot } from '../spots/queries.ts';
 import type { Spot } from '../spots/schemas.ts';
 import type { Author } from '../users/author.ts';
@@ -81,9 +82,11 @@ async function enforceDailyLimit(
 }
 
 /** Call it after the commit: of concurrent reports, the last one to commit then counts them all. */
-export async function updateLearningStatus(queryable: Queryable, spotId: string): Promise<void> {
-  if ((await countSpotReports(queryable, spotId)) >= REQUIRED_REPORT_COUNT) {
-    await updateEstimatingSpotToLearning(queryable, spotId);
+export async function updateLearningStatus(database: Database, spotId: string): Promise<void> {
+  if ((await countSpotReports(database, spotId)) >= REQUIRED_REPORT_COUNT) {
+    await runInTransaction(database, (transaction) =>
+      updateEstimatingSpotToLearning(transaction, spotId),
+    );
   }
 }
 
@@ -106,6 +109,8 @@ export async function submitReport(
     const now = clock.getTime();
     enforceTimeLimit(newReport.time, now);
     await enforceDailyLimit(transaction, spot, userId, newReport.time);
+    // The forecast response includes the report count.
+    await renewForecastVersion(transaction, spotId);
     await insertWindReport(transaction, newReport, now);
     return newReport;
   }).catch((error: unknown) => {

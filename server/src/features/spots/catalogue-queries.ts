@@ -1,9 +1,10 @@
 import { executeStatement, type Queryable, selectRows } from '../../db/database.ts';
+import { lockReplicatedTable } from '../../db/replica.ts';
 import type { CatalogueEntry } from './catalogue-files.ts';
-import type { SearchTerm } from './search-terms.ts';
+import type { SearchTerms } from './search-terms.ts';
 
 export interface CatalogueRecord extends CatalogueEntry {
-  searchTerms: SearchTerm[];
+  searchTerms: SearchTerms;
   /** Digest of the entry and its search terms. */
   hash: string;
 }
@@ -17,7 +18,10 @@ export async function selectCatalogueHashes(queryable: Queryable): Promise<strin
 }
 
 /** Leaves the model, the author and the status of an existing active spot unchanged. */
-export async function upsertSpots(queryable: Queryable, records: CatalogueRecord[]): Promise<void> {
+export async function upsertSpots(
+  transaction: Queryable,
+  records: CatalogueRecord[],
+): Promise<void> {
   const rows = records.map((record) => [
     record.id,
     record.slug,
@@ -35,14 +39,16 @@ export async function upsertSpots(queryable: Queryable, records: CatalogueRecord
     record.status,
     record.rank,
     record.hash,
+    JSON.stringify(record.searchTerms),
     '{}',
   ]);
+  await lockReplicatedTable(transaction, 'spots');
   await executeStatement(
-    queryable,
+    transaction,
     `INSERT INTO spots (
        id, slug, name, country, region, region_translations, time_zone, lat, lon,
        seaward_bearing_deg, water_type, thermal, is_tidal, status, curated_rank, catalogue_hash,
-       model_mix
+       search_terms, model_mix
      ) VALUES ?
      ON DUPLICATE KEY UPDATE
        slug = VALUES(slug), name = VALUES(name), country = VALUES(country),
@@ -51,24 +57,8 @@ export async function upsertSpots(queryable: Queryable, records: CatalogueRecord
        seaward_bearing_deg = VALUES(seaward_bearing_deg), water_type = VALUES(water_type),
        thermal = VALUES(thermal), is_tidal = VALUES(is_tidal),
        curated_rank = VALUES(curated_rank), catalogue_hash = VALUES(catalogue_hash),
+       search_terms = VALUES(search_terms),
        status = IF(status = 'catalogue', VALUES(status), status)`,
-    [rows],
-  );
-}
-
-export async function replaceSearchTerms(
-  queryable: Queryable,
-  records: CatalogueRecord[],
-): Promise<void> {
-  const rows = records.flatMap(({ id, searchTerms }) =>
-    searchTerms.map(({ term, priority }) => [term, id, priority]),
-  );
-  await executeStatement(queryable, 'DELETE FROM spot_search_terms WHERE spot_id IN (?)', [
-    records.map(({ id }) => id),
-  ]);
-  await executeStatement(
-    queryable,
-    'INSERT INTO spot_search_terms (term, spot_id, priority) VALUES ?',
     [rows],
   );
 }

@@ -7,7 +7,6 @@ import { selectRows } from '../../db/database.ts';
 import { readCatalogue } from './catalogue-files.ts';
 import { loadCatalogue } from './catalogue.ts';
 import { requireSpot } from './queries.ts';
-import { selectSpotsBySearch } from './search-query.ts';
 
 const server = setUpTestServer();
 
@@ -45,7 +44,7 @@ it('stops matching an alias that was removed', async () => {
 
   await loadCatalogue(server.database, [{ ...entry, aliases: [] }]);
 
-  expect(await selectSpotsBySearch(server.database, { query: 'hawaii' })).toEqual([]);
+  expect((await server.api.get('/spots?query=hawaii')).body.spots).toEqual([]);
 });
 
 it('keeps what users and learning changed', async () => {

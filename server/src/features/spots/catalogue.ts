@@ -6,12 +6,7 @@ import type { Database } from '../../db/database.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { LANGUAGES } from '../../domain/enums.ts';
 import { type CatalogueEntry, readCatalogue } from './catalogue-files.ts';
-import {
-  type CatalogueRecord,
-  replaceSearchTerms,
-  selectCatalogueHashes,
-  upsertSpots,
-} from './catalogue-queries.ts';
+import { type CatalogueRecord, selectCatalogueHashes, upsertSpots } from './catalogue-queries.ts';
 import { buildSearchTerms } from './search-terms.ts';
 
 const BATCH_SIZE = 500;
@@ -40,9 +35,6 @@ export async function loadCatalogue(database: Database, entries?: CatalogueEntry
   const storedHashes = new Set(await selectCatalogueHashes(database));
   const changedRecords = records.filter(({ hash }) => !storedHashes.has(hash));
   for (const batch of chunk(changedRecords, BATCH_SIZE)) {
-    await runInTransaction(database, async (transaction) => {
-      await upsertSpots(transaction, batch);
-      await replaceSearchTerms(transaction, batch);
-    });
+    await runInTransaction(database, (transaction) => upsertSpots(transaction, batch));
   }
 }

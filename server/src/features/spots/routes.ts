@@ -3,7 +3,7 @@ import { idParamsSchema } from '../../http/schemas.ts';
 import { activateSpot } from './activation.ts';
 import { requireSpot } from './queries.ts';
 import { spotListSchema, spotSchema, spotSearchSchema } from './schemas.ts';
-import { selectSpotsBySearch } from './search-query.ts';
+import { getSearchResponse } from './search-response.ts';
 
 export const spotRoutes: Route[] = [
   defineRoute({
@@ -14,11 +14,7 @@ export const spotRoutes: Route[] = [
     access: 'public',
     query: spotSearchSchema,
     response: spotListSchema,
-    // Map bounds never repeat, so their responses would only displace others from the cache.
-    handleRequest: async ({ database, searchCache }, { query }) =>
-      query.south === undefined
-        ? searchCache.fetchResponse(query)
-        : { spots: await selectSpotsBySearch(database, query) },
+    handleRequest: (dependencies, { query }) => getSearchResponse(dependencies, query),
   }),
   defineRoute({
     operationId: 'getSpot',

@@ -1,12 +1,14 @@
-import { deburr, sortBy, uniqBy } from 'es-toolkit';
+import { deburr, uniq } from 'es-toolkit';
 
-/** Where a term comes from. A lower value ranks a match higher. */
-export const TERM_PRIORITY = { nameStart: 1, nameWord: 2, keyword: 3 } as const;
-
-export interface SearchTerm {
-  term: string;
-  priority: number;
+/** Normalised spellings, by whose prefixes a spot is found. */
+export interface SearchTerms {
+  names: string[];
+  /** The name from its second, third or a later word on. */
+  nameSuffixes: string[];
+  keywords: string[];
 }
+
+const MATCH_RANK = { exactName: 0, nameStart: 1, nameWord: 2, keyword: 3, separateWords: 4 };
 
 /** How German and Danish letters are typed on a keyboard that lacks them. */
 const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
@@ -32,17 +34,36 @@ function listWordSuffixes(phrase: string): string[] {
   return splitSearchWords(phrase).map((_word, index, words) => words.slice(index).join(''));
 }
 
-/** Returns the terms by whose prefixes a spot is found, each once with its best priority. */
-export function buildSearchTerms(name: string, keywords: string[]): SearchTerm[] {
-  const nameTerms = listSpellings(name).flatMap((spelling) =>
-    listWordSuffixes(spelling).map((term, wordIndex) => ({
-      term,
-      priority: wordIndex === 0 ? TERM_PRIORITY.nameStart : TERM_PRIORITY.nameWord,
-    })),
-  );
-  const keywordTerms = keywords
-    .flatMap(listSpellings)
-    .flatMap(listWordSuffixes)
-    .map((term) => ({ term, priority: TERM_PRIORITY.keyword }));
-  return uniqBy(sortBy([...nameTerms, ...keywordTerms], ['priority']), ({ term }) => term);
+export function buildSearchTerms(name: string, keywords: string[]): SearchTerms {
+  const suffixLists = listSpellings(name).map(listWordSuffixes);
+  return {
+    names: uniq(suffixLists.flatMap((suffixes) => suffixes.slice(0, 1))),
+    nameSuffixes: uniq(suffixLists.flatMap((suffixes) => suffixes.slice(1))),
+    keywords: uniq(keywords.flatMap(listSpellings).flatMap(listWordSuffixes)),
+  };
+}
+
+function hasPrefix(terms: string[], prefix: string): boolean {
+  return terms.some((term) => term.startsWith(prefix));
+}
+
+function hasWord({ names, nameSuffixes, keywords }: SearchTerms, word: string): boolean {
+  return hasPrefix(names, word) || hasPrefix(nameSuffixes, word) || hasPrefix(keywords, word);
+}
+
+/**
+ * A spot matches when a term starts with the joined `words`, or one with each word. The returned
+ * function gives a better match a lower rank, and null for none.
+ */
+export function createMatchRanker(words: string[]): (terms: SearchTerms) => number | null {
+  if (words.length === 0) return () => MATCH_RANK.exactName;
+  const phrase = words.join('');
+  return (terms) => {
+    if (terms.names.includes(phrase)) return MATCH_RANK.exactName;
+    if (hasPrefix(terms.names, phrase)) return MATCH_RANK.nameStart;
+    if (hasPrefix(terms.nameSuffixes, phrase)) return MATCH_RANK.nameWord;
+    if (hasPrefix(terms.keywords, phrase)) return MATCH_RANK.keyword;
+    const hasEveryWord = words.length > 1 && words.every((word) => hasWord(terms, word));
+    return hasEveryWord ? MATCH_RANK.separateWords : null;
+  };
 }

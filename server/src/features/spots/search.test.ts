@@ -1,9 +1,12 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createUser, insertRow } from '../../../test/factories.ts';
 import { buildCatalogueEntry, createSpot } from '../../../test/spot-factory.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
+import { selectRow } from '../../db/database.ts';
+import { runInTransaction } from '../../db/transaction.ts';
 import { loadCatalogue } from './catalogue.ts';
+import { updateCatalogueSpotToEstimating } from './queries.ts';
 
 const server = setUpTestServer();
 
@@ -163,5 +166,47 @@ describe('filters and order', () => {
     const response = await server.api.get('/spots').query(parameters).expect(400);
 
     expect(response.body.detail).toMatch(expectedDetail);
+  });
+});
+
+describe('concurrent writes', () => {
+  function updateSpot(transaction, spot) {
+    const activation = { spotId: spot.id, userId: null, addedAt: server.clock.getTime() };
+    return updateCatalogueSpotToEstimating(transaction, activation);
+  }
+
+  function selectBlockedWriter() {
+    return selectRow(
+      server.database,
+      `SELECT id FROM information_schema.processlist
+       WHERE db = DATABASE() AND info LIKE 'INSERT INTO write_locks%'`,
+    );
+  }
+
+  it('finds a change that was uncommitted during a later write and a search', async () => {
+    const firstSpot = await createSpot(server, {
+      name: 'Bol',
+      status: 'catalogue',
+      curatedRank: 1,
+    });
+    const secondSpot = await createSpot(server, {
+      name: 'Gold',
+      status: 'catalogue',
+      curatedRank: 2,
+    });
+    const searchChangedNames = () => searchNames({ status: 'estimating' });
+
+    let secondWrite;
+    await runInTransaction(server.database, async (transaction) => {
+      await updateSpot(transaction, firstSpot);
+      secondWrite = runInTransaction(server.database, (other) => updateSpot(other, secondSpot));
+      await vi.waitUntil(
+        async () => (await searchChangedNames()).length > 0 || selectBlockedWriter(),
+        { timeout: 4000 },
+      );
+    });
+    await secondWrite;
+
+    expect(await searchChangedNames()).toEqual(['Bol', 'Gold']);
   });
 });
