@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { TokenStorage } from '@/services/token-storage';
+import type { TokenStorage } from '@/services/account/token-storage';
 
 const TOKEN_KEY = 'session-token';
 

@@ -5,7 +5,7 @@ import type {
   AlertNotification,
   NotificationPermission,
   PushGateway,
-} from '@/services/push-gateway';
+} from '@/services/alerts/push-gateway';
 
 interface FakePushState {
   permission: NotificationPermission;

@@ -3,9 +3,9 @@ import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/register-app';
+import { secureTokenStorage } from '@/services/account/secure-token-storage';
 import type { AppServices } from '@/services/app-services';
 import { setNativeTheme } from '@/services/native-theme';
-import { secureTokenStorage } from '@/services/secure-token-storage';
 
 import { browserTokenStorage } from './browser-token-storage';
 import { createFakePushGateway } from './fake-push-gateway';

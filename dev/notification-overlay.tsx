@@ -5,12 +5,12 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Card } from '@/components/ui/card';
-import { Column } from '@/components/ui/column';
-import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Card } from '@/components/ui/layout/card';
+import { Column } from '@/components/ui/layout/column';
+import { ListRow } from '@/components/ui/layout/list';
 import { SPACING } from '@/constants/theme';
-import { ThemeProvider } from '@/hooks/use-theme';
+import { ThemeProvider } from '@/hooks/ui/use-theme';
 
 import type { FakePushGateway } from './fake-push-gateway';
 

@@ -1,8 +1,8 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import type { PlatformButtonProps, PlatformSignIn } from '@/services/platform-sign-in';
+import { Button } from '@/components/ui/controls/button';
+import type { PlatformButtonProps, PlatformSignIn } from '@/services/account/platform-sign-in';
 
 function TestIdentityButton({ onPress }: PlatformButtonProps): ReactNode {
   return (

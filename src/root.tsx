@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppServicesContext } from '@/hooks/use-app-services';
+import { AppServicesContext } from '@/hooks/app/use-app-services';
 import type { AppServices } from '@/services/app-services';
 
 const routes = require.context('./app');

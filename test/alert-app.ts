@@ -1,4 +1,4 @@
-import type { Grade } from '@/domain/grade';
+import type { Grade } from '@/domain/forecast/grade';
 
 import type { FakePushGateway } from '../dev/fake-push-gateway';
 import { STUB_SPOTS } from '../dev/stub-server/spots';

@@ -1,4 +1,4 @@
-import type { ProBilling, StoreResult } from '@/services/pro-billing';
+import type { ProBilling, StoreResult } from '@/services/billing/pro-billing';
 
 /** The server's dev entry and the stub server accept a signed transaction with this prefix. */
 export const TEST_RECEIPT_PREFIX = 'test-receipt:';

@@ -1,4 +1,4 @@
-import type { TokenStorage } from '@/services/token-storage';
+import type { TokenStorage } from '@/services/account/token-storage';
 
 export function createMemoryTokenStorage(initialToken: string | null = null): TokenStorage {
   let storedToken = initialToken;

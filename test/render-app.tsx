@@ -5,8 +5,8 @@ import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
 import { SettingsThemeProvider } from '@/components/app/settings-theme-provider';
-import type { Settings } from '@/domain/settings';
-import { AppServicesContext } from '@/hooks/use-app-services';
+import type { Settings } from '@/domain/account/settings';
+import { AppServicesContext } from '@/hooks/app/use-app-services';
 import type { AppServices } from '@/services/app-services';
 
 import { createFakePushGateway } from '../dev/fake-push-gateway';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STUB_SIGN_IN_CODE } from '../dev/stub-server/account-stub';
-import { pressButton } from './press-button';
+import { pressButton } from './press-controls';
 
 export async function submitEmail(email = 'rider@whitecap.test') {
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);

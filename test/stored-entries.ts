@@ -1,5 +1,5 @@
-import type { Settings } from '@/domain/settings';
-import type { UserProfile } from '@/services/session-store';
+import type { Settings } from '@/domain/account/settings';
+import type { UserProfile } from '@/services/account/session-store';
 
 const ONBOARDED_SETTINGS: Settings = {
   sport: 'windsurf',

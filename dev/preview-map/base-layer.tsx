@@ -2,7 +2,7 @@ import { curveCatmullRomClosed, line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapSize } from '@/services/map-view';
 
 import {

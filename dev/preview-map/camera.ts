@@ -1,6 +1,6 @@
 import { geoMercator, type GeoProjection } from 'd3-geo';
 
-import type { MapBounds, Position } from '@/domain/map-bounds';
+import type { MapBounds, Position } from '@/domain/map/map-bounds';
 import type { MapSize } from '@/services/map-view';
 
 /** `scale` is in points per radian of longitude. */

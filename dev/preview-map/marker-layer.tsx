@@ -4,12 +4,12 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { placeMarkers, type PlacedMarker } from '@/components/map/marker-layout';
 import { CenterSymbol, CIRCLE_FILL_ALPHA_HEX, MarkerSymbol } from '@/components/map/marker-symbol';
+import { Text } from '@/components/ui/content/text';
 import { getCircleStyle } from '@/components/ui/surface-styles';
-import { Text } from '@/components/ui/text';
 import { SIZES, TEXT_STYLES } from '@/constants/theme';
-import { convertKmToLatitudeDeg } from '@/domain/map-bounds';
-import { hasOverlap, type Box } from '@/domain/map-overlap';
-import { useTheme } from '@/hooks/use-theme';
+import { convertKmToLatitudeDeg } from '@/domain/map/map-bounds';
+import { hasOverlap, type Box } from '@/domain/map/map-overlap';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapCircle, MapMarker, SizedMapViewProps } from '@/services/map-view';
 
 import { projectPosition } from './camera';

@@ -4,7 +4,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import detailedAtlas from 'world-atlas/countries-10m.json';
 import coarseAtlas from 'world-atlas/countries-50m.json';
 
-import { getLongitudeSpanDeg, type MapBounds } from '@/domain/map-bounds';
+import { getLongitudeSpanDeg, type MapBounds } from '@/domain/map/map-bounds';
 
 import lakes from './lakes.json';
 

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { IconButton } from '@/components/ui/controls/icon-button';
 import { SPACING } from '@/constants/theme';
 import type { SizedMapViewProps } from '@/services/map-view';
 

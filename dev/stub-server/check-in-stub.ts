@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Sport } from '@/domain/sport';
-import { HOUR_MS } from '@/domain/time';
+import type { Sport } from '@/domain/account/sport';
+import { HOUR_MS } from '@/domain/time/time';
 import type { ApiSchemas } from '@/services/api/api-client';
 
-import { type CoreState, requireSpot, requireUser } from './core';
+import { requireSpot, requireUser, type CoreState } from './core';
 import type { EventState } from './event-stub';
 import type { FeatureStub } from './handlers';
 

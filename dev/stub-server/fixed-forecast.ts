@@ -1,5 +1,5 @@
-import { addDays, getLocalDate, getUtcOffsetMinutes } from '@/domain/local-time';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { addDays, getLocalDate, getUtcOffsetMinutes } from '@/domain/time/local-time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/time';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import type { Spot } from './spots';

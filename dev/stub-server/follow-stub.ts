@@ -1,9 +1,9 @@
 import type { Request } from 'express';
 
-import type { Grade } from '@/domain/grade';
-import type { Sport } from '@/domain/sport';
+import type { Sport } from '@/domain/account/sport';
+import type { Grade } from '@/domain/forecast/grade';
 
-import { type CoreState, findUser, requireSpot, StubError } from './core';
+import { findUser, requireSpot, StubError, type CoreState } from './core';
 import { STUB_SOURCE } from './fixed-forecast';
 import type { ForecastState } from './forecast-stub';
 import type { FeatureStub } from './handlers';

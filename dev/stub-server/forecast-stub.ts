@@ -1,6 +1,6 @@
-import type { Sport } from '@/domain/sport';
+import type { Sport } from '@/domain/account/sport';
 
-import { type CoreState, requireSpot } from './core';
+import { requireSpot, type CoreState } from './core';
 import { buildFixedForecast, type SpotForecast } from './fixed-forecast';
 import type { FeatureStub } from './handlers';
 

@@ -1,9 +1,9 @@
-import { addDays } from '@/domain/local-time';
-import type { Sport } from '@/domain/sport';
-import { DAY_MS, getEpochMs } from '@/domain/time';
+import type { Sport } from '@/domain/account/sport';
+import { addDays } from '@/domain/time/local-time';
+import { DAY_MS, getEpochMs } from '@/domain/time/time';
 import type { ApiSchemas } from '@/services/api/api-client';
 
-import { type CoreState, findUser, requireUser, StubError } from './core';
+import { findUser, requireUser, StubError, type CoreState } from './core';
 import type { ForecastState } from './forecast-stub';
 import type { FeatureStub } from './handlers';
 

@@ -1,6 +1,6 @@
 import { geoDistance } from 'd3-geo';
 
-import type { Sport } from '@/domain/sport';
+import type { Sport } from '@/domain/account/sport';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import type { CoreState } from './core';

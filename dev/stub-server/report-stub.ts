@@ -1,4 +1,4 @@
-import { getEpochMs, HOUR_MS } from '@/domain/time';
+import { getEpochMs, HOUR_MS } from '@/domain/time/time';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import type { ChatState } from './chat-stub';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { DetailField } from '@/domain/spot-details';
+import type { DetailField } from '@/domain/community/spot-details';
 
 export function getDetailButton(
   { page, t }: { page: Page; t: TFunction },

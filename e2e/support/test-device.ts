@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import type { Settings } from '@/domain/settings';
-import type { Session } from '@/services/session-store';
+import type { Settings } from '@/domain/account/settings';
+import type { Session } from '@/services/account/session-store';
 
 import { buildStoredEntries } from '../../test/stored-entries';
 import type { TestLogin, TestServer } from './test-server';

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import type { Session } from '@/services/account/session-store';
 import type { ApiSchemas } from '@/services/api/api-client';
-import type { Session } from '@/services/session-store';
 
 import { PROJECT_DIRECTORY } from './environment';
 

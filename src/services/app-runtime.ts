@@ -1,6 +1,7 @@
 import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { sessionStore } from './account/session-store';
 import type { ApiClient } from './api/api-client';
 import { createSessionApiClient } from './api/session-api-client';
 import type { AppServices } from './app-services';
@@ -12,7 +13,6 @@ import { restoreLocalData } from './local-data';
 import { startNetworkErrorRetry } from './query/network-error-retry';
 import { createQueryClient } from './query/query-client';
 import { createQueryPersister } from './query/query-persister';
-import { sessionStore } from './session-store';
 
 interface AppRuntime {
   api: ApiClient;

@@ -1,10 +1,10 @@
-import type { ThemeSetting } from '@/domain/settings';
+import type { ThemeSetting } from '@/domain/account/settings';
 
+import type { PlatformSignIn } from './account/platform-sign-in';
+import type { TokenStorage } from './account/token-storage';
+import type { PushGateway } from './alerts/push-gateway';
+import type { ProBilling } from './billing/pro-billing';
 import type { MapView } from './map-view';
-import type { PlatformSignIn } from './platform-sign-in';
-import type { ProBilling } from './pro-billing';
-import type { PushGateway } from './push-gateway';
-import type { TokenStorage } from './token-storage';
 
 /** Everything that differs between the production entry, the dev entry and tests. */
 export interface AppServices {

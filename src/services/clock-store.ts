@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time/time';
 
 /** The time that screens render with, in epoch milliseconds. */
 export const clockStore = createStore(() => Date.now());

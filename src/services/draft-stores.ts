@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { WIND_UNITS } from '@/domain/units';
+import { WIND_UNITS } from '@/domain/format/units';
 
 import { createPersistedStore, type PersistedStore } from './storage/persisted-store';
 

@@ -5,7 +5,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { selectAppLocale } from '@/domain/language';
+import { selectAppLocale } from '@/domain/format/language';
 import { de } from '@/locales/de';
 import { en } from '@/locales/en';
 

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { deleteSession, restoreSession } from './account/session-store';
+import type { TokenStorage } from './account/token-storage';
 import { saveDeviceId } from './device-id';
-import { deleteSession, restoreSession } from './session-store';
 import { restorePersistedStores } from './storage/persisted-store';
-import type { TokenStorage } from './token-storage';
 
 /** Loads every persisted store and the session. Runs before the first screen or background task. */
 export async function restoreLocalData(tokenStorage: TokenStorage, nowMs: number): Promise<void> {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
-import type { Position } from '@/domain/map-bounds';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import type { Position } from '@/domain/map/map-bounds';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/time';
 
 const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { Grade } from '@/domain/grade';
-import type { MapBounds, Position } from '@/domain/map-bounds';
+import type { Grade } from '@/domain/forecast/grade';
+import type { MapBounds, Position } from '@/domain/map/map-bounds';
 
 export type MapMarker = Position & { id: string; label: string } & (
     { kind: 'ready' | 'catalogue' } | { kind: 'numbered'; number: number; grade: Grade }

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { getDefaultSettings, type Settings, settingsSchema } from '@/domain/settings';
+import { getDefaultSettings, settingsSchema, type Settings } from '@/domain/account/settings';
 
 import { createPersistedStore } from './storage/persisted-store';
 

@@ -2,7 +2,7 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { WebSocket } from 'ws';
 
-import { sessionStore } from '@/services/session-store';
+import { sessionStore } from '@/services/account/session-store';
 
 import { device, resetDevice } from '../fake-device';
 import { resetMemoryStorage } from '../memory-async-storage';

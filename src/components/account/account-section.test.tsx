@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 import { renderApp, setDeviceOnline } from '../../../test/render-app';
 
 const renderSignedIn = () => renderApp({ route: '/settings', login: 'rider' });

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlockedUsersRow } from '@/components/chat/blocked-users-row';
-import { Avatar } from '@/components/ui/avatar';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { SectionHeader } from '@/components/ui/section-header';
-import { useSignOut } from '@/hooks/use-account';
-import { useSession } from '@/hooks/use-session';
-import { useToast } from '@/hooks/use-toast';
+import { Avatar } from '@/components/ui/content/avatar';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { useSignOut } from '@/hooks/account/use-account';
+import { useSession } from '@/hooks/account/use-session';
+import { useToast } from '@/hooks/ui/use-toast';
 
 import { DeleteDataRow } from './delete-data-row';
 import { DisplayNameRow } from './display-name-row';

@@ -2,15 +2,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
-import { NIGHT_SCENE } from '@/domain/scene';
-import { useDataDeletionMutation } from '@/hooks/use-account';
-import { useAppServices } from '@/hooks/use-app-services';
-import { useSession } from '@/hooks/use-session';
-import { useToast } from '@/hooks/use-toast';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
+import { ConfirmationSheet } from '@/components/ui/layout/confirmation-sheet';
+import { ListRow } from '@/components/ui/layout/list';
+import { NIGHT_SCENE } from '@/domain/forecast/scene';
+import { useDataDeletionMutation } from '@/hooks/account/use-account';
+import { useSession } from '@/hooks/account/use-session';
+import { useAppServices } from '@/hooks/app/use-app-services';
+import { useToast } from '@/hooks/ui/use-toast';
 import { getErrorText } from '@/services/error-text';
 
 export function DeleteDataRow(): ReactNode {

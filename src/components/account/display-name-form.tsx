@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { useDisplayNameMutation } from '@/hooks/use-account';
+import { Button } from '@/components/ui/controls/button';
+import { Field } from '@/components/ui/controls/field';
+import { useDisplayNameMutation } from '@/hooks/account/use-account';
 import { hasErrorCode } from '@/services/api/api-error';
 import { getErrorText } from '@/services/error-text';
 

@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { ListRow } from '@/components/ui/list';
-import { TextLink } from '@/components/ui/text-link';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { BottomSheet } from '@/components/ui/layout/bottom-sheet';
+import { ListRow } from '@/components/ui/layout/list';
 
 import { DisplayNameForm } from './display-name-form';
 

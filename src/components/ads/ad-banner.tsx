@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { Text } from '@/components/ui/content/text';
+import { TextLink } from '@/components/ui/controls/text-link';
 import { OPACITIES, RADII, SIZES, SPACING } from '@/constants/theme';
-import { useAd } from '@/hooks/use-ad';
-import { useErrorToast } from '@/hooks/use-error-toast';
-import { useTheme } from '@/hooks/use-theme';
+import { useAd } from '@/hooks/account/use-ad';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { openPaywall } from '@/services/navigation';
 
 import { ReportAdButton } from './report-ad-button';

@@ -2,8 +2,8 @@ import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextLink } from '@/components/ui/text-link';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { buildConfig } from '@/services/build-config';
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { installAlertApp } from '../../../test/alert-app';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 import { completeSignIn } from '../../../test/sign-in';
 
 function findSwitch(spotName) {

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListGroup } from '@/components/ui/list';
-import { SectionHeader } from '@/components/ui/section-header';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { SegmentedControl } from '@/components/ui/controls/segmented-control';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 import { SPACING } from '@/constants/theme';
-import { hasActiveAlerts } from '@/domain/alert-settings';
-import { GRADES } from '@/domain/grade';
-import { useAlertSettings } from '@/hooks/use-alert-settings';
-import { useFollows } from '@/hooks/use-follows';
-import { useNotificationPermissionRequest } from '@/hooks/use-notification-permission';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { hasActiveAlerts } from '@/domain/account/alert-settings';
+import { GRADES } from '@/domain/forecast/grade';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useAlertSettings } from '@/hooks/alerts/use-alert-settings';
+import { useNotificationPermissionRequest } from '@/hooks/alerts/use-notification-permission';
+import { useFollows } from '@/hooks/spots/use-follows';
 
 import { FollowsFallback } from './follows-fallback';
 import { PermissionBanner } from './permission-banner';

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListRow } from '@/components/ui/list';
-import { RetryLink } from '@/components/ui/retry-link';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { RetryLink } from '@/components/ui/feedback/retry-link';
+import { Skeleton, SkeletonBlock } from '@/components/ui/feedback/skeleton';
+import { ListRow } from '@/components/ui/layout/list';
 import { SPACING } from '@/constants/theme';
 import { getErrorText } from '@/services/error-text';
 import { openSearch } from '@/services/navigation';

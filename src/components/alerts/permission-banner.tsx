@@ -3,12 +3,12 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { Banner } from '@/components/ui/feedback/banner';
 import {
   useNotificationPermission,
   useNotificationPermissionRequest,
-} from '@/hooks/use-notification-permission';
+} from '@/hooks/alerts/use-notification-permission';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 
 /** Renders nothing while the phone may show notifications. */
 export function PermissionBanner(): ReactNode {

@@ -2,10 +2,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list';
-import { Switch } from '@/components/ui/switch';
-import type { Grade } from '@/domain/grade';
+import { Icon } from '@/components/ui/content/icon';
+import { Switch } from '@/components/ui/controls/switch';
+import { ListRow } from '@/components/ui/layout/list';
+import type { Grade } from '@/domain/forecast/grade';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openPaywall } from '@/services/navigation';
 

@@ -1,9 +1,9 @@
 import { QueryClientProvider, useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
-import { ApiContext } from '@/hooks/use-api';
-import { useAppServices } from '@/hooks/use-app-services';
-import { useSession } from '@/hooks/use-session';
+import { useSession } from '@/hooks/account/use-session';
+import { ApiContext } from '@/hooks/app/use-api';
+import { useAppServices } from '@/hooks/app/use-app-services';
 import { createAppRuntime } from '@/services/app-runtime';
 import { resetQueriesForNewUser } from '@/services/query/query-client';
 

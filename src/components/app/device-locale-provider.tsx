@@ -1,9 +1,9 @@
 import { useCalendars, useLocales } from 'expo-localization';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
-import { selectClockSettings } from '@/domain/clock-settings';
-import { selectAppLocale } from '@/domain/language';
-import { LocaleContext } from '@/hooks/use-app-locale';
+import { selectAppLocale } from '@/domain/format/language';
+import { selectClockSettings } from '@/domain/time/clock-settings';
+import { LocaleContext } from '@/hooks/app/use-app-locale';
 import { i18n } from '@/services/i18n';
 
 export function DeviceLocaleProvider({ children }: { children: ReactNode }): ReactNode {

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ErrorState } from '@/components/ui/error-state';
-import { Screen } from '@/components/ui/screen';
-import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { ErrorState } from '@/components/ui/feedback/error-state';
+import { Screen } from '@/components/ui/layout/screen';
+import { useHideSplashScreen } from '@/hooks/app/use-hide-splash-screen';
+import { useIsOnline } from '@/hooks/app/use-is-online';
 import { goBack } from '@/services/navigation';
 import { QUERY_KEY_PREFIX, removeEntries } from '@/services/storage/key-value-storage';
 

@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppServices } from '@/hooks/use-app-services';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { EventClientContext } from '@/hooks/use-server-events';
-import { useSession } from '@/hooks/use-session';
+import { useSession } from '@/hooks/account/use-session';
+import { useAppServices } from '@/hooks/app/use-app-services';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import { EventClientContext } from '@/hooks/app/use-server-events';
 import { createEventClient } from '@/services/events/event-client';
 
 function subscribeToAppState(onChange: () => void): () => void {

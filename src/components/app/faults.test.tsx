@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { limitStorageToCurrentSize, memoryAsyncStorage } from '../../../test/memory-async-storage';
 import { createMemoryTokenStorage } from '../../../test/memory-token-storage';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { installApp, renderApp } from '../../../test/render-app';
 
 afterEach(() => jest.restoreAllMocks());

@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createTabIcon, TabBar } from '@/components/ui/tab-bar';
+import { createTabIcon, TabBar } from '@/components/ui/layout/tab-bar';
 
 const TABS = [
   { name: 'index', titleKey: 'common.tabs.home', tabBarIcon: createTabIcon(Heart) },

@@ -2,8 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SPOT_SCREEN_OPTIONS } from '@/components/spot/spot-stack';
-import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
-import { useSettings } from '@/hooks/use-settings';
+import { useHideSplashScreen } from '@/hooks/app/use-hide-splash-screen';
+import { useSettings } from '@/hooks/app/use-settings';
 
 import { AppEffects } from './app-effects';
 

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { Button } from '@/components/ui/button';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { Button } from '@/components/ui/controls/button';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { memoryAsyncStorage } from '../../../test/memory-async-storage';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { installApp, renderApp } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 

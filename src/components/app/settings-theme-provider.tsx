@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
-import { useAppServices } from '@/hooks/use-app-services';
-import { useSettings } from '@/hooks/use-settings';
-import { ThemeProvider } from '@/hooks/use-theme';
+import { useAppServices } from '@/hooks/app/use-app-services';
+import { useSettings } from '@/hooks/app/use-settings';
+import { ThemeProvider } from '@/hooks/ui/use-theme';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.light.page } },

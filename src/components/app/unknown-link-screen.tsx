@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
-import { useSettings } from '@/hooks/use-settings';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { Screen } from '@/components/ui/layout/screen';
+import { useSettings } from '@/hooks/app/use-settings';
 
 export function UnknownLinkScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { Text } from '@/components/ui/content/text';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
 import { SPACING } from '@/constants/theme';
 
 const BENEFITS = [

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/scene/scene';
-import { PressableCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list';
+import { PressableCard } from '@/components/ui/layout/card';
+import { ListRow } from '@/components/ui/layout/list';
 import { SIZES } from '@/constants/theme';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { useSession } from '@/hooks/use-session';
-import { useSettings } from '@/hooks/use-settings';
+import { useSession } from '@/hooks/account/use-session';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { openPaywall } from '@/services/navigation';
 
 export function GetProCard(): ReactNode {

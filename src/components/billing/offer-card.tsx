@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui/text';
-import { useFollows } from '@/hooks/use-follows';
-import { useSpot } from '@/hooks/use-spot';
+import { Text } from '@/components/ui/content/text';
+import { useFollows } from '@/hooks/spots/use-follows';
+import { useSpot } from '@/hooks/spots/use-spot';
 
 import { BenefitsCard } from './benefits-card';
 

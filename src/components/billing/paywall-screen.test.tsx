@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { unavailableProBilling } from '@/services/pro-billing';
+import { unavailableProBilling } from '@/services/billing/pro-billing';
 
 import { STUB_USERS } from '../../../dev/stub-server/core';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { createFakeProBilling, TEST_RECEIPT_PREFIX } from '../../../test/fake-pro-billing';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 

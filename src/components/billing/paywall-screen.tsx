@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SceneScreen } from '@/components/scene/scene-screen';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import type { SceneSpec } from '@/domain/scene';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { useProPurchase } from '@/hooks/use-pro-purchase';
-import { useSession } from '@/hooks/use-session';
-import { useSettings } from '@/hooks/use-settings';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import type { SceneSpec } from '@/domain/forecast/scene';
+import { useProPurchase } from '@/hooks/account/use-pro-purchase';
+import { useSession } from '@/hooks/account/use-session';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import { goBack } from '@/services/navigation';
 
 import { OfferCard } from './offer-card';

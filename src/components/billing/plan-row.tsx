@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/list';
-import { useFollows } from '@/hooks/use-follows';
-import { useSession } from '@/hooks/use-session';
+import { ListRow } from '@/components/ui/layout/list';
+import { useSession } from '@/hooks/account/use-session';
+import { useFollows } from '@/hooks/spots/use-follows';
 import { openPaywall } from '@/services/navigation';
 
 export function PlanRow(): ReactNode {

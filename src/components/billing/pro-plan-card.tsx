@@ -1,11 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { Text } from '@/components/ui/text';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useFollowMutation } from '@/hooks/use-follow-mutation';
-import { useSpot } from '@/hooks/use-spot';
+import { Text } from '@/components/ui/content/text';
+import { Banner } from '@/components/ui/feedback/banner';
+import { useFollowMutation } from '@/hooks/spots/use-follow-mutation';
+import { useSpot } from '@/hooks/spots/use-spot';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { getErrorText } from '@/services/error-text';
 
 import { BenefitsCard } from './benefits-card';

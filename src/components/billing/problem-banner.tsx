@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import type { PurchaseProblem } from '@/services/pro-purchase';
+import { Banner } from '@/components/ui/feedback/banner';
+import type { PurchaseProblem } from '@/services/billing/pro-purchase';
 
 export function ProblemBanner({ problem }: { problem: PurchaseProblem }): ReactNode {
   const { t } = useTranslation();

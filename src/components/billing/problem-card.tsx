@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { TextLink } from '@/components/ui/text-link';
-import { CALM_SCENE, ERROR_SCENE } from '@/domain/scene';
-import { useSignOut } from '@/hooks/use-account';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import type { ProPurchase } from '@/hooks/use-pro-purchase';
+import { Button } from '@/components/ui/controls/button';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { CALM_SCENE, ERROR_SCENE } from '@/domain/forecast/scene';
+import { useSignOut } from '@/hooks/account/use-account';
+import type { ProPurchase } from '@/hooks/account/use-pro-purchase';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import type { PurchaseOutcome } from '@/services/billing/pro-purchase';
 import { goBack } from '@/services/navigation';
-import type { PurchaseOutcome } from '@/services/pro-purchase';
 
 /** In these cases the store holds a purchase, so the paywall stops offering another one. */
 export const BLOCKING_PROBLEM_SCENES = {

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { Banner } from '@/components/ui/feedback/banner';
 import { SPACING } from '@/constants/theme';
-import { useBillingStatus, type ProPurchase } from '@/hooks/use-pro-purchase';
+import { useBillingStatus, type ProPurchase } from '@/hooks/account/use-pro-purchase';
 import { isNetworkError } from '@/services/api/api-error';
+import { isPurchaseProblem } from '@/services/billing/pro-purchase';
 import { getErrorText } from '@/services/error-text';
 import { goBack } from '@/services/navigation';
-import { isPurchaseProblem } from '@/services/pro-purchase';
 
 import { ProblemBanner } from './problem-banner';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeProBilling } from '../../../test/fake-pro-billing';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { renderApp } from '../../../test/render-app';
 
 describe('Restore purchase in Settings', () => {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
-import { ListRow } from '@/components/ui/list';
-import { Spinner } from '@/components/ui/spinner';
-import { useProPurchase } from '@/hooks/use-pro-purchase';
-import { useSession } from '@/hooks/use-session';
-import { useToast } from '@/hooks/use-toast';
-import { isPurchaseProblem } from '@/services/pro-purchase';
+import { Button } from '@/components/ui/controls/button';
+import { Spinner } from '@/components/ui/feedback/spinner';
+import { BottomSheet } from '@/components/ui/layout/bottom-sheet';
+import { ListRow } from '@/components/ui/layout/list';
+import { useProPurchase } from '@/hooks/account/use-pro-purchase';
+import { useSession } from '@/hooks/account/use-session';
+import { useToast } from '@/hooks/ui/use-toast';
+import { isPurchaseProblem } from '@/services/billing/pro-purchase';
 
 export function RestoreRow(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/list';
+import { ListRow } from '@/components/ui/layout/list';
 
 /** The row in Settings that opens the list of blocked users. */
 export function BlockedUsersRow(): ReactNode {

@@ -2,20 +2,20 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/avatar';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { QueryBanner } from '@/components/ui/query-banner';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { Screen } from '@/components/ui/screen';
-import { ListSkeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
-import { getAuthorName } from '@/domain/author-name';
-import type { ChatAuthor } from '@/domain/chat';
-import { useBlockedUsers, useBlockMutation } from '@/hooks/use-blocked-users';
-import { useErrorToast } from '@/hooks/use-error-toast';
-import { useSession } from '@/hooks/use-session';
+import { Avatar } from '@/components/ui/content/avatar';
+import { Text } from '@/components/ui/content/text';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { ListSkeleton } from '@/components/ui/feedback/skeleton';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
+import { Screen } from '@/components/ui/layout/screen';
+import { getAuthorName } from '@/domain/community/author-name';
+import type { ChatAuthor } from '@/domain/community/chat';
+import { useSession } from '@/hooks/account/use-session';
+import { useBlockedUsers, useBlockMutation } from '@/hooks/community/use-blocked-users';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 import { goBack } from '@/services/navigation';
 
 export function BlockedUsersScreen(): ReactNode {

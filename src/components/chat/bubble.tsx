@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { getOutlineStyle } from '@/components/ui/surface-styles';
-import { type ColorName, OPACITIES, RADII, SIZES, SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { OPACITIES, RADII, SIZES, SPACING, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const TAIL_RADIUS = 4;
 

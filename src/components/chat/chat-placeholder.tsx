@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPOT_TAB_TOP_PADDING } from '@/components/spot/spot-tab';
-import { EmptyState } from '@/components/ui/empty-state';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { Skeleton, SkeletonBlock } from '@/components/ui/feedback/skeleton';
 import { SPACING } from '@/constants/theme';
-import type { Chat } from '@/domain/chat';
-import { CALM_SCENE } from '@/domain/scene';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
+import type { Chat } from '@/domain/community/chat';
+import { CALM_SCENE } from '@/domain/forecast/scene';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 
 /** Replaces the list while the chat is loading, failed to load or is empty. */
 export function ChatPlaceholder({ query }: { query: UseQueryResult<Chat> }): ReactNode {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { pressButton, pressTab } from '../../../test/press-button';
+import { pressButton, pressTab } from '../../../test/press-controls';
 import { installApp, setDeviceOnline } from '../../../test/render-app';
 import { buildQueuedReport } from '../../../test/report-builders';
 

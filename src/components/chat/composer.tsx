@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FieldError } from '@/components/ui/field-error';
-import { IconButton } from '@/components/ui/icon-button';
-import { InputBox } from '@/components/ui/input-box';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { InputBox } from '@/components/ui/controls/input-box';
 import { SIZES, SPACING } from '@/constants/theme';
-import { MAX_MESSAGE_LENGTH } from '@/domain/chat';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
-import { useSendMessage } from '@/hooks/use-send-message';
+import { MAX_MESSAGE_LENGTH } from '@/domain/community/chat';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useSendMessage } from '@/hooks/community/use-send-message';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 import { chatDraftStore, deleteDraft, saveDraft } from '@/services/draft-stores';
 
 /** The draft stays editable while sending is unavailable. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import { countDaysBetween, getLocalDate } from '@/domain/local-time';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { countDaysBetween, getLocalDate } from '@/domain/time/local-time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 
 const DAYS_PER_WEEK = 7;
 

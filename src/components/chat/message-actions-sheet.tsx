@@ -6,21 +6,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Icon } from '@/components/ui/icon';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { Quote } from '@/components/ui/quote';
-import { TextLink } from '@/components/ui/text-link';
+import { Icon } from '@/components/ui/content/icon';
+import { Quote } from '@/components/ui/content/quote';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { BottomSheet } from '@/components/ui/layout/bottom-sheet';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
 import { SPACING } from '@/constants/theme';
-import { getAuthorName } from '@/domain/author-name';
-import type { ChatMessage } from '@/domain/chat';
-import { listMessageActions, type MessageAction } from '@/domain/message-actions';
-import { useBlockMutation } from '@/hooks/use-blocked-users';
-import { useErrorToast } from '@/hooks/use-error-toast';
-import { useModerationMutation } from '@/hooks/use-message-moderation';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
-import { useSession } from '@/hooks/use-session';
-import { useToast } from '@/hooks/use-toast';
+import { getAuthorName } from '@/domain/community/author-name';
+import type { ChatMessage } from '@/domain/community/chat';
+import { listMessageActions, type MessageAction } from '@/domain/community/message-actions';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useSession } from '@/hooks/account/use-session';
+import { useBlockMutation } from '@/hooks/community/use-blocked-users';
+import { useModerationMutation } from '@/hooks/community/use-message-moderation';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
+import { useToast } from '@/hooks/ui/use-toast';
 
 const ACTION_STYLES = {
   flag: { icon: Flag, color: 'text' },

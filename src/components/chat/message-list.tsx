@@ -1,20 +1,20 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { SPOT_TAB_TOP_PADDING } from '@/components/spot/spot-tab';
-import { IconButton } from '@/components/ui/icon-button';
-import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { Text } from '@/components/ui/content/text';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { Spinner } from '@/components/ui/feedback/spinner';
 import { SIZES, SPACING } from '@/constants/theme';
-import type { ChatMessage } from '@/domain/chat';
-import type { ChatRow } from '@/domain/chat-rows';
-import { useOlderPageMutation } from '@/hooks/use-chat';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import type { ChatMessage } from '@/domain/community/chat';
+import type { ChatRow } from '@/domain/community/chat-rows';
+import { useOlderPageMutation } from '@/hooks/community/use-chat';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 
 import { DaySeparator } from './day-separator';
 import { MessageRow } from './message-row';

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '@/components/ui/avatar';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Avatar } from '@/components/ui/content/avatar';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import { getAuthorName } from '@/domain/author-name';
-import type { ChatMessage } from '@/domain/chat';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSession } from '@/hooks/use-session';
+import { getAuthorName } from '@/domain/community/author-name';
+import type { ChatMessage } from '@/domain/community/chat';
+import { useSession } from '@/hooks/account/use-session';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 
 import { Bubble } from './bubble';
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/field-error';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { Text } from '@/components/ui/content/text';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { TextLink } from '@/components/ui/controls/text-link';
 import { SPACING } from '@/constants/theme';
-import type { UnsentMessage } from '@/domain/chat';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useSendMessage } from '@/hooks/use-send-message';
+import type { UnsentMessage } from '@/domain/community/chat';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import { useSendMessage } from '@/hooks/community/use-send-message';
 import { deleteUnsentMessage } from '@/services/chat/unsent-message-store';
 
 import { Bubble } from './bubble';

@@ -2,11 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { Banner } from '@/components/ui/feedback/banner';
+import { Card } from '@/components/ui/layout/card';
 import { SPACING } from '@/constants/theme';
-import type { SpotDetail } from '@/hooks/use-spot-details';
+import type { SpotDetail } from '@/hooks/community/use-spot-details';
 
 import { useDetailTexts } from './use-detail-texts';
 

@@ -1,5 +1,5 @@
-import type { DetailField } from '@/domain/spot-details';
-import type { SpotDetail, SpotDetailList } from '@/hooks/use-spot-details';
+import type { DetailField } from '@/domain/community/spot-details';
+import type { SpotDetail, SpotDetailList } from '@/hooks/community/use-spot-details';
 
 export interface CurrentDetail extends Pick<SpotDetail, 'field' | 'value'> {
   /** Absent until the first edit. */

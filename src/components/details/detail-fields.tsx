@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '@/components/ui/field';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { Field } from '@/components/ui/controls/field';
 import {
   MAX_DETAIL_LENGTH,
   MAX_TIDE_HEIGHT_M,
   TIDE_BOUNDS,
   type DetailErrors,
   type DetailInput,
-} from '@/domain/spot-details';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
+} from '@/domain/community/spot-details';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useSpotForecast } from '@/hooks/spots/use-spot-forecast';
 
 import type { DetailScreenProps } from './detail-route';
 

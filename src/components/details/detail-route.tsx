@@ -3,8 +3,8 @@ import type { ComponentType, ReactNode } from 'react';
 import { z } from 'zod';
 
 import { UnknownLinkScreen } from '@/components/app/unknown-link-screen';
-import { DETAIL_FIELDS } from '@/domain/spot-details';
-import type { DetailParams } from '@/hooks/use-spot-details';
+import { DETAIL_FIELDS } from '@/domain/community/spot-details';
+import type { DetailParams } from '@/hooks/community/use-spot-details';
 
 const paramsSchema = z.object({ id: z.uuid(), field: z.enum(DETAIL_FIELDS) });
 

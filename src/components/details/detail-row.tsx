@@ -10,13 +10,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from '@/components/ui/icon-circle';
-import { StatusTag } from '@/components/ui/status-tag';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { StatusTag } from '@/components/ui/content/status-tag';
+import { Text } from '@/components/ui/content/text';
+import { TextLink } from '@/components/ui/controls/text-link';
 import { SPACING } from '@/constants/theme';
-import type { DetailField } from '@/domain/spot-details';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
+import type { DetailField } from '@/domain/community/spot-details';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 
 import type { CurrentDetail } from './current-detail';
 import { useDetailTexts } from './use-detail-texts';

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
+import { ConfirmationSheet } from '@/components/ui/layout/confirmation-sheet';
 
 /** Asks before a back button or gesture closes a screen with unsaved changes. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { FieldError } from '@/components/ui/field-error';
-import type { HeaderBarProps } from '@/components/ui/header-bar';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { Screen } from '@/components/ui/screen';
-import { ListSkeleton } from '@/components/ui/skeleton';
-import { useSpotDetails } from '@/hooks/use-spot-details';
-import { useToast } from '@/hooks/use-toast';
+import { Button } from '@/components/ui/controls/button';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { ListSkeleton } from '@/components/ui/feedback/skeleton';
+import type { HeaderBarProps } from '@/components/ui/layout/header-bar';
+import { Screen } from '@/components/ui/layout/screen';
+import { useSpotDetails } from '@/hooks/community/use-spot-details';
+import { useToast } from '@/hooks/ui/use-toast';
 import { getErrorText } from '@/services/error-text';
 
 import { ConflictNotice } from './conflict-notice';

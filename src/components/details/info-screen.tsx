@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpotTab } from '@/components/spot/spot-tab';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ListGroup } from '@/components/ui/list';
-import { QueryBanner } from '@/components/ui/query-banner';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { SectionHeader } from '@/components/ui/section-header';
-import { ListSkeleton } from '@/components/ui/skeleton';
-import { CALM_SCENE } from '@/domain/scene';
-import { DETAIL_FIELDS, type DetailField } from '@/domain/spot-details';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
-import { useSpotDetails } from '@/hooks/use-spot-details';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { ListSkeleton } from '@/components/ui/feedback/skeleton';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { DETAIL_FIELDS, type DetailField } from '@/domain/community/spot-details';
+import { CALM_SCENE } from '@/domain/forecast/scene';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useSpotDetails } from '@/hooks/community/use-spot-details';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 
 import { getCurrentDetail } from './current-detail';
 import { DetailRow } from './detail-row';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
-import { Quote } from '@/components/ui/quote';
-import { isConflictError, useRevertDetailMutation } from '@/hooks/use-spot-details';
-import { useToast } from '@/hooks/use-toast';
+import { Quote } from '@/components/ui/content/quote';
+import { ConfirmationSheet } from '@/components/ui/layout/confirmation-sheet';
+import { isConflictError, useRevertDetailMutation } from '@/hooks/community/use-spot-details';
+import { useToast } from '@/hooks/ui/use-toast';
 import { getErrorText } from '@/services/error-text';
 
 import type { DetailScreenProps } from './detail-route';

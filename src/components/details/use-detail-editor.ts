@@ -6,15 +6,15 @@ import {
   parseDetailInput,
   type DetailErrors,
   type DetailInput,
-} from '@/domain/spot-details';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+} from '@/domain/community/spot-details';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useFormatters } from '@/hooks/app/use-formatters';
 import {
   isConflictError,
   useEditDetailMutation,
   type DetailParams,
   type SpotDetail,
-} from '@/hooks/use-spot-details';
+} from '@/hooks/community/use-spot-details';
 
 import type { CurrentDetail } from './current-detail';
 

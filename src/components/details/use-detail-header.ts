@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { HeaderBarProps } from '@/components/ui/header-bar';
-import { useSpot } from '@/hooks/use-spot';
-import type { DetailParams } from '@/hooks/use-spot-details';
+import type { HeaderBarProps } from '@/components/ui/layout/header-bar';
+import type { DetailParams } from '@/hooks/community/use-spot-details';
+import { useSpot } from '@/hooks/spots/use-spot';
 import { goBack } from '@/services/navigation';
 
 export function useDetailHeader({ id, field }: DetailParams): HeaderBarProps {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { getAuthorName } from '@/domain/author-name';
-import { describeTideRange } from '@/domain/tide-range-text';
-import { useFormatters } from '@/hooks/use-formatters';
-import type { SpotDetail } from '@/hooks/use-spot-details';
+import { getAuthorName } from '@/domain/community/author-name';
+import { describeTideRange } from '@/domain/forecast/tide-range-text';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import type { SpotDetail } from '@/hooks/community/use-spot-details';
 
 interface DetailTexts {
   formatValue: (detail: Pick<SpotDetail, 'field' | 'value'>) => string;

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { findChart } from '../../../test/forecast-app';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { renderApp } from '../../../test/render-app';
 
 /** Withholds the first response to `GET /follows` until `releaseResponse` is called. */

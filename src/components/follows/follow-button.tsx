@@ -3,10 +3,10 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { useErrorToast } from '@/hooks/use-error-toast';
-import { useFollowMutation } from '@/hooks/use-follow-mutation';
-import { useIsFollowing } from '@/hooks/use-follows';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { useFollowMutation } from '@/hooks/spots/use-follow-mutation';
+import { useIsFollowing } from '@/hooks/spots/use-follows';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { hasErrorCode } from '@/services/api/api-error';
 import { playSelectionHaptic } from '@/services/haptics';

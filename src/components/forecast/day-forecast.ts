@@ -1,6 +1,6 @@
-import { getLocalDate } from '@/domain/local-time';
-import { getEpochMs } from '@/domain/time';
-import { buildTimeAxis, getHourRange, type TimeAxis } from '@/domain/time-axis';
+import { buildTimeAxis, getHourRange, type TimeAxis } from '@/domain/forecast/time-axis';
+import { getLocalDate } from '@/domain/time/local-time';
+import { getEpochMs } from '@/domain/time/time';
 
 import type {
   DayOverview,

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
-import { WebLink } from '@/components/ui/web-link';
+import { Text } from '@/components/ui/content/text';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { WebLink } from '@/components/ui/controls/web-link';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { SpotForecast } from './forecast-types';
 import { WeatherCredit } from './weather-credit';

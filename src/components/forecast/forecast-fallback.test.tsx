@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findChart, installForecastApp, setClock } from '../../../test/forecast-app';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { setDeviceOnline } from '../../../test/render-app';
 
 it('shows the first forecast of an estimating spot without a manual refresh', async () => {

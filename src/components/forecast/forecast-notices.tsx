@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddSpotButton } from '@/components/search/add-spot-button';
-import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
-import { getEpochMs, HOUR_MS } from '@/domain/time';
-import { useFormatters } from '@/hooks/use-formatters';
+import { Text } from '@/components/ui/content/text';
+import { Banner } from '@/components/ui/feedback/banner';
+import { Card } from '@/components/ui/layout/card';
+import { getEpochMs, HOUR_MS } from '@/domain/time/time';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { SpotForecast } from './forecast-types';
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { findChart, installForecastApp, setClock } from '../../../test/forecast-app';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 
 it('shows the day that is selected in the list in the summary and the chart', async () => {
   const { openSpot } = await installForecastApp();

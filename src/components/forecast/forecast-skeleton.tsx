@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/feedback/skeleton';
+import { Card } from '@/components/ui/layout/card';
 
 export function ForecastSkeleton(): ReactNode {
   return (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { WindArrow } from '@/components/ui/wind-arrow';
+import { Text } from '@/components/ui/content/text';
+import { WindArrow } from '@/components/ui/content/wind-arrow';
 import { SPACING, type ColorName } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 interface MetricValueProps {
   /** Null where the forecast has no value. */

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { WebLink } from '@/components/ui/web-link';
+import { Text } from '@/components/ui/content/text';
+import { WebLink } from '@/components/ui/controls/web-link';
 import { SPACING } from '@/constants/theme';
 
 import type { SpotForecast } from './forecast-types';

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GradeDots, ON_GRADE_COLORS } from '@/components/ui/grade-badge';
-import { Icon } from '@/components/ui/icon';
+import { GradeDots, ON_GRADE_COLORS } from '@/components/ui/content/grade-badge';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { getOutlineStyle } from '@/components/ui/surface-styles';
-import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
-import type { Grade } from '@/domain/grade';
-import { getEpochMs } from '@/domain/time';
-import { useTheme } from '@/hooks/use-theme';
+import type { Grade } from '@/domain/forecast/grade';
+import { getEpochMs } from '@/domain/time/time';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import type { SessionWindow } from './forecast-types';
 

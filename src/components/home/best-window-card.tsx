@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerCard } from '@/components/ui/answer-card';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { AnswerCard } from '@/components/ui/content/answer-card';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import { getLocalDate } from '@/domain/local-time';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { getLocalDate } from '@/domain/time/local-time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openSpot } from '@/services/navigation';
 

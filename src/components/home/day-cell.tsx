@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { GradeDots, ON_GRADE_COLORS } from '@/components/ui/grade-badge';
-import { Icon } from '@/components/ui/icon';
+import { GradeDots, ON_GRADE_COLORS } from '@/components/ui/content/grade-badge';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { getCircleStyle } from '@/components/ui/surface-styles';
-import { Text } from '@/components/ui/text';
 import { OPACITIES, RADII, SIZES, SPACING, TEXT_STYLES, type ColorName } from '@/constants/theme';
-import { isWeekend } from '@/domain/local-time';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useTheme } from '@/hooks/use-theme';
+import { isWeekend } from '@/domain/time/local-time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 interface DayCellProps {

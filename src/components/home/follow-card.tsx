@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableCard } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
+import { PressableCard } from '@/components/ui/layout/card';
 import { SPACING } from '@/constants/theme';
-import { getForecastStatus } from '@/domain/forecast-status';
-import { listWeekDates } from '@/domain/week';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { getForecastStatus } from '@/domain/forecast/forecast-status';
+import { listWeekDates } from '@/domain/time/week';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openSpot } from '@/services/navigation';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AdBanner } from '@/components/ads/ad-banner';
 import { WeatherCredit } from '@/components/forecast/weather-credit';
-import { Button } from '@/components/ui/button';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useLiveCheckInCounts } from '@/hooks/use-live-check-in-counts';
-import { useForecastPrefetch } from '@/hooks/use-spot-forecast';
+import { Button } from '@/components/ui/controls/button';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import { useLiveCheckInCounts } from '@/hooks/community/use-live-check-in-counts';
+import { useForecastPrefetch } from '@/hooks/spots/use-spot-forecast';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openSearch } from '@/services/navigation';
 

@@ -2,11 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListGroup } from '@/components/ui/list';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { Text } from '@/components/ui/content/text';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openPaywall } from '@/services/navigation';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 
 const { torbole, walchensee, vassiliki, stPeterOrding } = STUB_SPOTS;

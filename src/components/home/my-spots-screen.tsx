@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { FeedbackPrompts } from '@/components/report/feedback-prompts';
 import { SceneScreen } from '@/components/scene/scene-screen';
-import { Card } from '@/components/ui/card';
-import { QueryBanner } from '@/components/ui/query-banner';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
-import { getHomeOutlook } from '@/domain/home-outlook';
-import { CALM_SCENE, deriveScene, ERROR_SCENE, NIGHT_SCENE, type SceneSpec } from '@/domain/scene';
-import { useFollows } from '@/hooks/use-follows';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { Skeleton, SkeletonBlock } from '@/components/ui/feedback/skeleton';
+import { Card } from '@/components/ui/layout/card';
+import { getHomeOutlook } from '@/domain/forecast/home-outlook';
+import {
+  CALM_SCENE,
+  deriveScene,
+  ERROR_SCENE,
+  NIGHT_SCENE,
+  type SceneSpec,
+} from '@/domain/forecast/scene';
+import { useNowMs } from '@/hooks/app/use-now-ms';
+import { useFollows } from '@/hooks/spots/use-follows';
 
 import { FollowList } from './follow-list';
 import { OutlookCard, type Outlook } from './outlook-card';

@@ -4,13 +4,13 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnswerCard } from '@/components/ui/answer-card';
-import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
-import type { QueryStatus } from '@/components/ui/query-banner';
-import type { HomeOutlook } from '@/domain/home-outlook';
+import { AnswerCard } from '@/components/ui/content/answer-card';
+import { Button } from '@/components/ui/controls/button';
+import { ButtonRow } from '@/components/ui/controls/button-row';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { ErrorState } from '@/components/ui/feedback/error-state';
+import type { QueryStatus } from '@/components/ui/feedback/query-banner';
+import type { HomeOutlook } from '@/domain/forecast/home-outlook';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openSearch } from '@/services/navigation';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ui/list';
-import { SectionHeader } from '@/components/ui/section-header';
-import { useSpotSearch } from '@/hooks/use-spot-search';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { useSpotSearch } from '@/hooks/spots/use-spot-search';
 
 import { SpotFollowRow } from './spot-follow-row';
 

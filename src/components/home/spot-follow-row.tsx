@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { FollowButton } from '@/components/follows/follow-button';
-import { ListRow } from '@/components/ui/list';
-import { useFormatters } from '@/hooks/use-formatters';
+import { ListRow } from '@/components/ui/layout/list';
+import { useFormatters } from '@/hooks/app/use-formatters';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openSpot } from '@/services/navigation';
 

@@ -3,13 +3,13 @@ import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/icon';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { Screen } from '@/components/ui/screen';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
+import { Screen } from '@/components/ui/layout/screen';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 import { CREDIT_GROUPS } from '@/constants/credits';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 import { goBack } from '@/services/navigation';
 
 export function CreditsScreen(): ReactNode {

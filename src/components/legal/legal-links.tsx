@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TextLink } from '@/components/ui/text-link';
+import { TextLink } from '@/components/ui/controls/text-link';
 import { SPACING } from '@/constants/theme';
 
 export function LegalLinks({ pages }: { pages: ('safety' | 'privacy' | 'terms')[] }): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListGroup } from '@/components/ui/list';
-import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { ListGroup } from '@/components/ui/layout/list';
+import { Screen } from '@/components/ui/layout/screen';
 import { SPACING } from '@/constants/theme';
 import { buildConfig } from '@/services/build-config';
 import { goBack } from '@/services/navigation';

@@ -17,9 +17,9 @@ import {
   getLongitudeSpanDeg,
   type MapBounds,
   type Position,
-} from '@/domain/map-bounds';
-import { useHasElapsed } from '@/hooks/use-has-elapsed';
-import { useTheme } from '@/hooks/use-theme';
+} from '@/domain/map/map-bounds';
+import { useHasElapsed } from '@/hooks/ui/use-has-elapsed';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { SizedMapViewProps } from '@/services/map-view';
 
 import { buildGoogleMapStyle } from './google-map-style';

@@ -4,13 +4,13 @@ import { Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Card } from '@/components/ui/layout/card';
 import { RADII, SPACING } from '@/constants/theme';
-import type { MapBounds } from '@/domain/map-bounds';
-import { useAppServices } from '@/hooks/use-app-services';
-import { useTheme } from '@/hooks/use-theme';
+import type { MapBounds } from '@/domain/map/map-bounds';
+import { useAppServices } from '@/hooks/app/use-app-services';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapViewProps } from '@/services/map-view';
 
 interface MapCardProps extends Omit<MapViewProps, 'onRegionChange'> {

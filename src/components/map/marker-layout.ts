@@ -1,5 +1,5 @@
-import type { Position } from '@/domain/map-bounds';
-import { removeOverlappingBoxes, type Box } from '@/domain/map-overlap';
+import type { Position } from '@/domain/map/map-bounds';
+import { removeOverlappingBoxes, type Box } from '@/domain/map/map-overlap';
 import type { MapMarker } from '@/services/map-view';
 
 import { getMarkerAnchorY, MARKER_SIZE, type MarkerSymbolProps } from './marker-symbol';

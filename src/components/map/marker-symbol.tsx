@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ON_GRADE_COLORS } from '@/components/ui/grade-badge';
-import { Icon } from '@/components/ui/icon';
+import { ON_GRADE_COLORS } from '@/components/ui/content/grade-badge';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { getCircleStyle } from '@/components/ui/surface-styles';
-import { Text } from '@/components/ui/text';
 import { SIZES } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type { MapMarker } from '@/services/map-view';
 
 /** Width and height of every symbol, in points. */

@@ -5,15 +5,15 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
-import { useCheckInMutation, useCurrentCheckIn } from '@/hooks/use-check-in';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useErrorToast } from '@/hooks/use-error-toast';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { Banner } from '@/components/ui/feedback/banner';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import { useCheckInMutation, useCurrentCheckIn } from '@/hooks/community/use-check-in';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 import { playSelectionHaptic, playSuccessHaptic } from '@/services/haptics';
 import { settingsStore } from '@/services/settings-store';
 

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/scene/scene';
-import { Card } from '@/components/ui/card';
-import { RetryLink } from '@/components/ui/retry-link';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { RetryLink } from '@/components/ui/feedback/retry-link';
+import { Skeleton, SkeletonBlock } from '@/components/ui/feedback/skeleton';
+import { Card } from '@/components/ui/layout/card';
 import { SPACING } from '@/constants/theme';
-import { findMostCommonSport } from '@/domain/occupancy';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import type { Occupancy } from '@/hooks/use-occupancy';
+import { findMostCommonSport } from '@/domain/community/occupancy';
+import type { Occupancy } from '@/hooks/community/use-occupancy';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 import { getErrorText } from '@/services/error-text';
 
 import { CheckInControls } from './check-in-controls';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { STUB_USERS } from '../../../dev/stub-server/core';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 

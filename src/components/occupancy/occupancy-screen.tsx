@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RatingPrompts } from '@/components/report/rating-prompts';
 import { SpotTab } from '@/components/spot/spot-tab';
-import { Banner } from '@/components/ui/banner';
-import { QueryBanner } from '@/components/ui/query-banner';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useOccupancy } from '@/hooks/use-occupancy';
+import { Banner } from '@/components/ui/feedback/banner';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { useOccupancy } from '@/hooks/community/use-occupancy';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 
 import { OccupancyCard } from './occupancy-card';
 import { SportCounts } from './sport-counts';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { ProgressBar } from '@/components/ui/progress';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { ProgressBar } from '@/components/ui/feedback/progress';
+import { Card } from '@/components/ui/layout/card';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 import { SPACING } from '@/constants/theme';
-import { SPORTS } from '@/domain/sport';
-import type { Occupancy } from '@/hooks/use-occupancy';
+import { SPORTS } from '@/domain/account/sport';
+import type { Occupancy } from '@/hooks/community/use-occupancy';
 
 export function SportCounts({ occupancy }: { occupancy: Occupancy }): ReactNode {
   const { t } = useTranslation();

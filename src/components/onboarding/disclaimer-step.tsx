@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from '@/components/legal/legal-links';
-import { Button } from '@/components/ui/button';
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListRow } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { ListRow } from '@/components/ui/layout/list';
 
 import { SceneCard } from './scene-card';
 import { StepScreen } from './step-screen';

@@ -5,11 +5,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListRow } from '@/components/ui/list';
-import { TextLink } from '@/components/ui/text-link';
-import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { Button } from '@/components/ui/controls/button';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { ListRow } from '@/components/ui/layout/list';
+import { useUpdateSettings } from '@/hooks/app/use-update-settings';
 import { requestLocationPermission } from '@/services/location';
 
 import { SceneCard } from './scene-card';

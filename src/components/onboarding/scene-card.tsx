@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Scene } from '@/components/scene/scene';
-import { Card } from '@/components/ui/card';
+import { Card } from '@/components/ui/layout/card';
 import { SPACING } from '@/constants/theme';
-import type { SceneSpec } from '@/domain/scene';
+import type { SceneSpec } from '@/domain/forecast/scene';
 
 /** Of the window's height, so that the card's text stays in view on a short screen. */
 const SCENE_HEIGHT_FRACTION = 0.23;

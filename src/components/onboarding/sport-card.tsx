@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Scene } from '@/components/scene/scene';
-import { PressableCard } from '@/components/ui/card';
-import { IconCircle } from '@/components/ui/icon-circle';
-import { Text } from '@/components/ui/text';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import { Text } from '@/components/ui/content/text';
+import { PressableCard } from '@/components/ui/layout/card';
 import { SPACING } from '@/constants/theme';
-import type { SceneSpec } from '@/domain/scene';
-import { SPORT_THRESHOLDS_KT, type Sport } from '@/domain/sport';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useTheme } from '@/hooks/use-theme';
+import { SPORT_THRESHOLDS_KT, type Sport } from '@/domain/account/sport';
+import type { SceneSpec } from '@/domain/forecast/scene';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const SPORT_SCENES: Record<Sport, SceneSpec> = {
   windsurf: { sky: 'clear', waterType: 'lake', otter: 'windsurf' },

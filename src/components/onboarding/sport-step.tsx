@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { SPACING } from '@/constants/theme';
-import { type Sport, SPORTS } from '@/domain/sport';
-import { useSettings } from '@/hooks/use-settings';
-import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { SPORTS, type Sport } from '@/domain/account/sport';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useUpdateSettings } from '@/hooks/app/use-update-settings';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { SportCard } from './sport-card';

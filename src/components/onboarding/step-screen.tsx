@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StepProgress } from '@/components/ui/progress';
-import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { StepProgress } from '@/components/ui/feedback/progress';
+import { Screen } from '@/components/ui/layout/screen';
 import { SIZES, SPACING } from '@/constants/theme';
-import { useHasElapsed } from '@/hooks/use-has-elapsed';
+import { useHasElapsed } from '@/hooks/ui/use-has-elapsed';
 import { goBack } from '@/services/navigation';
 
 const STEP_COUNT = 4;

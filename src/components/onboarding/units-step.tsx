@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Scene } from '@/components/scene/scene';
 import { DisplayControls } from '@/components/settings/display-controls';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { Card } from '@/components/ui/layout/card';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSettings } from '@/hooks/use-settings';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useSettings } from '@/hooks/app/use-settings';
 
 import { StepScreen } from './step-screen';
 

@@ -3,9 +3,9 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { useAppServices } from '@/hooks/use-app-services';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { useAppServices } from '@/hooks/app/use-app-services';
 
 import type { RecommendationArea } from './use-recommendation-area';
 

@@ -4,14 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotRow } from '@/components/search/spot-row';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Icon } from '@/components/ui/icon';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { SearchInput } from '@/components/ui/search-input';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
+import { SearchInput } from '@/components/ui/controls/search-input';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { BottomSheet } from '@/components/ui/layout/bottom-sheet';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
 import { SPACING } from '@/constants/theme';
-import { MAX_SEARCH_LENGTH, useDebouncedSearchText, useSpotSearch } from '@/hooks/use-spot-search';
+import {
+  MAX_SEARCH_LENGTH,
+  useDebouncedSearchText,
+  useSpotSearch,
+} from '@/hooks/spots/use-spot-search';
 
 import type { RecommendationArea } from './use-recommendation-area';
 

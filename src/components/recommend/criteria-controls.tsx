@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { RADIUS_OPTIONS_KM } from '@/domain/recommendation';
-import { listWeekDates } from '@/domain/week';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { SegmentedControl } from '@/components/ui/controls/segmented-control';
+import { RADIUS_OPTIONS_KM } from '@/domain/map/recommendation';
+import { listWeekDates } from '@/domain/time/week';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
 
 interface DayControlProps {
   date: string;

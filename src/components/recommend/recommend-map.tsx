@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { MapCard } from '@/components/map/map-card';
 import { createSpotMarker } from '@/components/map/spot-marker';
-import { EUROPE_BOUNDS, getCircleBounds } from '@/domain/map-bounds';
-import { useAppServices } from '@/hooks/use-app-services';
-import type { Recommendation } from '@/hooks/use-recommendations';
-import { MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/use-spot-search';
+import { EUROPE_BOUNDS, getCircleBounds } from '@/domain/map/map-bounds';
+import { useAppServices } from '@/hooks/app/use-app-services';
+import type { Recommendation } from '@/hooks/spots/use-recommendations';
+import { MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/spots/use-spot-search';
 import type { MapMarker } from '@/services/map-view';
 
 import type { RecommendationArea } from './use-recommendation-area';

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getCircleBounds } from '@/domain/map-bounds';
+import { getCircleBounds } from '@/domain/map/map-bounds';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
 import { installForecastApp } from '../../../test/forecast-app';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 
 const ROVERETO = { lat: 45.8904, lon: 11.0401 };
 

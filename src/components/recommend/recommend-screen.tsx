@@ -4,15 +4,15 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { Banner } from '@/components/ui/banner';
-import { IconButton } from '@/components/ui/icon-button';
-import { QueryBanner } from '@/components/ui/query-banner';
-import { Screen } from '@/components/ui/screen';
-import { getLocalDate } from '@/domain/local-time';
-import { isRecommendationCurrent } from '@/domain/recommendation';
-import { useAppLocale } from '@/hooks/use-app-locale';
-import { useNowMs } from '@/hooks/use-now-ms';
-import { useRecommendations } from '@/hooks/use-recommendations';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Banner } from '@/components/ui/feedback/banner';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { Screen } from '@/components/ui/layout/screen';
+import { isRecommendationCurrent } from '@/domain/map/recommendation';
+import { getLocalDate } from '@/domain/time/local-time';
+import { useAppLocale } from '@/hooks/app/use-app-locale';
+import { useNowMs } from '@/hooks/app/use-now-ms';
+import { useRecommendations } from '@/hooks/spots/use-recommendations';
 import { openSpot } from '@/services/navigation';
 
 import { AreaPrompt } from './area-prompt';

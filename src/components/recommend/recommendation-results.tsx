@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WeatherCredit } from '@/components/forecast/weather-credit';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
-import { ListGroup } from '@/components/ui/list';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { ListSkeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
-import { RADIUS_OPTIONS_KM } from '@/domain/recommendation';
-import { useAppServices } from '@/hooks/use-app-services';
-import { useFormatters } from '@/hooks/use-formatters';
-import type { Recommendation, RecommendationsQuery } from '@/hooks/use-recommendations';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { ErrorState } from '@/components/ui/feedback/error-state';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { ListSkeleton } from '@/components/ui/feedback/skeleton';
+import { ListGroup } from '@/components/ui/layout/list';
+import { RADIUS_OPTIONS_KM } from '@/domain/map/recommendation';
+import { useAppServices } from '@/hooks/app/use-app-services';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import type { Recommendation, RecommendationsQuery } from '@/hooks/spots/use-recommendations';
 
 import { RecommendationRow } from './recommendation-row';
 

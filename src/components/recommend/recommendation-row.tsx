@@ -5,16 +5,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { GradeBadge } from '@/components/ui/grade-badge';
-import { Icon } from '@/components/ui/icon';
-import { RangeText } from '@/components/ui/range-text';
-import { StatusTag } from '@/components/ui/status-tag';
-import { Text } from '@/components/ui/text';
+import { GradeBadge } from '@/components/ui/content/grade-badge';
+import { Icon } from '@/components/ui/content/icon';
+import { RangeText } from '@/components/ui/content/range-text';
+import { StatusTag } from '@/components/ui/content/status-tag';
+import { Text } from '@/components/ui/content/text';
 import { SPACING, type ColorName } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import type { Recommendation } from '@/hooks/use-recommendations';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import type { Recommendation } from '@/hooks/spots/use-recommendations';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 interface RecommendationRowProps {
   recommendation: Recommendation;

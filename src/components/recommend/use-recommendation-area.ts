@@ -6,8 +6,8 @@ import {
   getBoundsCenter,
   type MapBounds,
   type Position,
-} from '@/domain/map-bounds';
-import { DEFAULT_RADIUS_KM, findMatchingRadiusKm } from '@/domain/recommendation';
+} from '@/domain/map/map-bounds';
+import { DEFAULT_RADIUS_KM, findMatchingRadiusKm } from '@/domain/map/recommendation';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { hasLocationPermission, requestPosition, type PositionResult } from '@/services/location';
 import type { MapCircle } from '@/services/map-view';

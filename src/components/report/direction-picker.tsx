@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceButton } from '@/components/ui/choice-button';
-import { Text } from '@/components/ui/text';
-import { WindArrow } from '@/components/ui/wind-arrow';
+import { Text } from '@/components/ui/content/text';
+import { WindArrow } from '@/components/ui/content/wind-arrow';
+import { ChoiceButton } from '@/components/ui/controls/choice-button';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 /** A compass rose in reading order. Null is its centre. */
 const GRID_DIRECTIONS_DEG = [315, 0, 45, 270, null, 90, 225, 180, 135];

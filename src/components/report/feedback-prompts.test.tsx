@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
 import { findChart, installForecastApp } from '../../../test/forecast-app';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 
 const QUESTION = 'Is there wind right now?';
 

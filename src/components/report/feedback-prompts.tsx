@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useSession } from '@/hooks/use-session';
-import { useWindPrompt } from '@/hooks/use-wind-prompt';
+import { useSession } from '@/hooks/account/use-session';
+import { useWindPrompt } from '@/hooks/reports/use-wind-prompt';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import { RatingPrompts } from './rating-prompts';

@@ -3,11 +3,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle } from '@/components/ui/icon-circle';
-import { ListGroup, ListRow } from '@/components/ui/list';
-import type { QueryStatus } from '@/components/ui/query-banner';
-import { RetryLink } from '@/components/ui/retry-link';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { IconCircle } from '@/components/ui/content/icon-circle';
+import type { QueryStatus } from '@/components/ui/feedback/query-banner';
+import { RetryLink } from '@/components/ui/feedback/retry-link';
+import { ListSkeleton } from '@/components/ui/feedback/skeleton';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
 import { getErrorText } from '@/services/error-text';
 
 interface NoticeCardProps {

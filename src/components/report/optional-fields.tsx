@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { Separator } from '@/components/ui/separator';
+import { Button } from '@/components/ui/controls/button';
+import { Field } from '@/components/ui/controls/field';
+import { Separator } from '@/components/ui/layout/separator';
 import { SPACING } from '@/constants/theme';
-import { MAX_GUST_KT, MAX_NOTE_LENGTH } from '@/domain/report-input';
-import type { ReportFormState } from '@/hooks/use-report-form';
+import { MAX_GUST_KT, MAX_NOTE_LENGTH } from '@/domain/community/report-input';
+import type { ReportFormState } from '@/hooks/reports/use-report-form';
 
 import { DirectionPicker } from './direction-picker';
 import { getSpeedErrorText } from './speed-error-text';

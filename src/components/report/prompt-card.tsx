@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Card } from '@/components/ui/layout/card';
 import { SPACING } from '@/constants/theme';
 
 interface PromptCardProps {

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { StatusTag } from '@/components/ui/status-tag';
-import { Text } from '@/components/ui/text';
+import { StatusTag } from '@/components/ui/content/status-tag';
+import { Text } from '@/components/ui/content/text';
+import { IconButton } from '@/components/ui/controls/icon-button';
 import { SPACING } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsOnline } from '@/hooks/app/use-is-online';
 import { removeQueueEntry, type QueueEntry } from '@/services/reports/report-queue';
 
 import { ReportRow } from './report-row';

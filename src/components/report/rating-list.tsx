@@ -1,14 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
-import { useFormatters } from '@/hooks/use-formatters';
-import { type RatingsQuery, useRatingMutation } from '@/hooks/use-ratings';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { Text } from '@/components/ui/content/text';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { Card } from '@/components/ui/layout/card';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useRatingMutation, type RatingsQuery } from '@/hooks/reports/use-ratings';
 
 import { NoticeCard, SectionFallback } from './notice-card';
 import { WindowRatingInput } from './window-rating-input';

@@ -2,10 +2,10 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findOverlappingWindow, type CheckInRecord } from '@/domain/rating-prompt';
-import { useEndedCheckInRecords } from '@/hooks/use-check-in-records';
-import { useRatingMutation, useRatings } from '@/hooks/use-ratings';
-import { useSpot } from '@/hooks/use-spot';
+import { findOverlappingWindow, type CheckInRecord } from '@/domain/community/rating-prompt';
+import { useEndedCheckInRecords } from '@/hooks/reports/use-check-in-records';
+import { useRatingMutation, useRatings } from '@/hooks/reports/use-ratings';
+import { useSpot } from '@/hooks/spots/use-spot';
 import { removeCheckInRecord } from '@/services/reports/check-in-record-store';
 
 import { PromptCard } from './prompt-card';

@@ -2,12 +2,12 @@ import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { FieldError } from '@/components/ui/field-error';
-import { ListGroup } from '@/components/ui/list';
-import { getAuthorName } from '@/domain/author-name';
-import type { ReportsQuery, WindReport } from '@/hooks/use-reports';
-import { useSession } from '@/hooks/use-session';
+import { Button } from '@/components/ui/controls/button';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { ListGroup } from '@/components/ui/layout/list';
+import { getAuthorName } from '@/domain/community/author-name';
+import { useSession } from '@/hooks/account/use-session';
+import type { ReportsQuery, WindReport } from '@/hooks/reports/use-reports';
 import { getErrorText } from '@/services/error-text';
 
 import { NoticeCard, SectionFallback } from './notice-card';

@@ -2,14 +2,14 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
-import { Card } from '@/components/ui/card';
-import { FieldError } from '@/components/ui/field-error';
-import { SectionHeader } from '@/components/ui/section-header';
-import { parseDecimalInput } from '@/domain/decimal-input';
-import { MAX_WIND_KT } from '@/domain/report-input';
-import { useReportForm } from '@/hooks/use-report-form';
+import { Button } from '@/components/ui/controls/button';
+import { ButtonRow } from '@/components/ui/controls/button-row';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { Card } from '@/components/ui/layout/card';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { MAX_WIND_KT } from '@/domain/community/report-input';
+import { parseDecimalInput } from '@/domain/format/decimal-input';
+import { useReportForm } from '@/hooks/reports/use-report-form';
 import { getErrorText } from '@/services/error-text';
 
 import { OptionalFields } from './optional-fields';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { WindArrow } from '@/components/ui/wind-arrow';
+import { Text } from '@/components/ui/content/text';
+import { WindArrow } from '@/components/ui/content/wind-arrow';
 import { SPACING } from '@/constants/theme';
-import type { ReportValues } from '@/domain/report-input';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
+import type { ReportValues } from '@/domain/community/report-input';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 
 interface ReportRowProps {
   report: ReportValues & { time: string };

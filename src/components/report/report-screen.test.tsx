@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { installForecastApp, setClock } from '../../../test/forecast-app';
 import { memoryAsyncStorage } from '../../../test/memory-async-storage';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 import { setDeviceOnline } from '../../../test/render-app';
 import { buildQueuedReport } from '../../../test/report-builders';
 import { completeSignIn } from '../../../test/sign-in';

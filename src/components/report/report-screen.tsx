@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpotTab } from '@/components/spot/spot-tab';
-import { Banner } from '@/components/ui/banner';
-import { ListGroup } from '@/components/ui/list';
-import { QueryBanner } from '@/components/ui/query-banner';
-import { SectionHeader } from '@/components/ui/section-header';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useRatings } from '@/hooks/use-ratings';
-import { useQueueEntries } from '@/hooks/use-report-queue';
-import { useReports } from '@/hooks/use-reports';
-import { useSettings } from '@/hooks/use-settings';
+import { Banner } from '@/components/ui/feedback/banner';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useRatings } from '@/hooks/reports/use-ratings';
+import { useQueueEntries } from '@/hooks/reports/use-report-queue';
+import { useReports } from '@/hooks/reports/use-reports';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 
 import { QueueEntryRow } from './queue-entry-row';
 import { RatingList } from './rating-list';

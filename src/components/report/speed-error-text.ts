@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { getMaxSpeed, type SpeedError } from '@/domain/report-input';
-import type { WindUnit } from '@/domain/units';
+import { getMaxSpeed, type SpeedError } from '@/domain/community/report-input';
+import type { WindUnit } from '@/domain/format/units';
 
 export function getSpeedErrorText(
   error: SpeedError,

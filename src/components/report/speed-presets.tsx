@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceButton } from '@/components/ui/choice-button';
+import { ChoiceButton } from '@/components/ui/controls/choice-button';
 import { SPACING } from '@/constants/theme';
-import { SPEED_PRESETS } from '@/domain/report-input';
-import type { WindUnit } from '@/domain/units';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { SPEED_PRESETS } from '@/domain/community/report-input';
+import type { WindUnit } from '@/domain/format/units';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 
 interface SpeedPresetsProps {
   unit: WindUnit;

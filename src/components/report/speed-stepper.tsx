@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { IconButton } from '@/components/ui/controls/icon-button';
 import { TEXT_STYLES } from '@/constants/theme';
-import { stepWindText } from '@/domain/report-input';
-import type { WindUnit } from '@/domain/units';
-import { useTheme } from '@/hooks/use-theme';
+import { stepWindText } from '@/domain/community/report-input';
+import type { WindUnit } from '@/domain/format/units';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { playSelectionHaptic } from '@/services/haptics';
 
 /** A longer text does not fit between the buttons of a small phone at the full font size. */

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { FieldError } from '@/components/ui/field-error';
-import { Text } from '@/components/ui/text';
-import { convertToReportedKnots } from '@/domain/report-input';
-import { dismissPrompt } from '@/domain/wind-prompt';
-import { createReport, useEnqueueMutation } from '@/hooks/use-report-queue';
-import { useSettings } from '@/hooks/use-settings';
-import type { PromptSpot } from '@/hooks/use-wind-prompt';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { convertToReportedKnots } from '@/domain/community/report-input';
+import { dismissPrompt } from '@/domain/community/wind-prompt';
+import { useSettings } from '@/hooks/app/use-settings';
+import { createReport, useEnqueueMutation } from '@/hooks/reports/use-report-queue';
+import type { PromptSpot } from '@/hooks/reports/use-wind-prompt';
 import { getErrorText } from '@/services/error-text';
 import { promptScheduleStore, savePromptSchedule } from '@/services/reports/prompt-schedule-store';
 

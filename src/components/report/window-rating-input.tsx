@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/field-error';
-import { GradeBadge } from '@/components/ui/grade-badge';
-import { RangeText } from '@/components/ui/range-text';
-import { StarInput } from '@/components/ui/star-input';
-import { Text } from '@/components/ui/text';
+import { GradeBadge } from '@/components/ui/content/grade-badge';
+import { RangeText } from '@/components/ui/content/range-text';
+import { Text } from '@/components/ui/content/text';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { StarInput } from '@/components/ui/controls/star-input';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsOnline } from '@/hooks/use-is-online';
-import type { RatingMutation, WindowRating } from '@/hooks/use-ratings';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useIsOnline } from '@/hooks/app/use-is-online';
+import type { RatingMutation, WindowRating } from '@/hooks/reports/use-ratings';
 import { getErrorText } from '@/services/error-text';
 
 interface WindowRatingInputProps {

@@ -18,7 +18,7 @@ import SkyCloudy from '@/assets/scene/sky-cloudy.svg';
 import WaterCalm from '@/assets/scene/water-calm.svg';
 import WaterWindy from '@/assets/scene/water-windy.svg';
 import { SKY_TINTS } from '@/constants/theme';
-import type { SceneSky, SceneSpec } from '@/domain/scene';
+import type { SceneSky, SceneSpec } from '@/domain/forecast/scene';
 
 export type Artwork = ComponentType<SvgProps>;
 

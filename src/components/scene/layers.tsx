@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useLoopProgress } from '@/hooks/use-loop-progress';
+import { useLoopProgress } from '@/hooks/ui/use-loop-progress';
 
 import { ARTWORK_HEIGHT, ARTWORK_WIDTH, type Artwork } from './artwork';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 
-import { Column } from '@/components/ui/column';
-import { PageBody } from '@/components/ui/page-body';
-import type { ScreenProps } from '@/components/ui/screen';
+import { Column } from '@/components/ui/layout/column';
+import { PageBody } from '@/components/ui/layout/page-body';
+import type { ScreenProps } from '@/components/ui/layout/screen';
 import { SKY_STYLES, SPACING } from '@/constants/theme';
-import type { SceneSpec } from '@/domain/scene';
-import { useScrollThreshold } from '@/hooks/use-scroll-threshold';
-import { useTheme } from '@/hooks/use-theme';
+import type { SceneSpec } from '@/domain/forecast/scene';
+import { useScrollThreshold } from '@/hooks/ui/use-scroll-threshold';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { ARTWORK_HEIGHT, ARTWORK_WIDTH } from './artwork';
 import { Scene } from './scene';

@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 
 import { SIZES, SKY_STYLES } from '@/constants/theme';
-import type { SceneSpec } from '@/domain/scene';
-import { useTheme } from '@/hooks/use-theme';
+import type { SceneSpec } from '@/domain/forecast/scene';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { ARTWORK_WIDTH, BACKDROP_ARTWORK, OTTER_ARTWORK, SKY_ARTWORK } from './artwork';
 import { BobbingLayer, DriftingLayer, StaticLayer } from './layers';

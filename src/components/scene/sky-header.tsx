@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { HeaderBar, type HeaderBarProps } from '@/components/ui/header-bar';
+import { HeaderBar, type HeaderBarProps } from '@/components/ui/layout/header-bar';
 import { SIZES, SKY_STYLES } from '@/constants/theme';
-import type { SceneSky } from '@/domain/scene';
-import { ThemeProvider, useTheme } from '@/hooks/use-theme';
+import type { SceneSky } from '@/domain/forecast/scene';
+import { ThemeProvider, useTheme } from '@/hooks/ui/use-theme';
 
 const SCALLOP_WIDTH = 39;
 const SCALLOP_DEPTH = 7;

@@ -2,10 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { FieldError } from '@/components/ui/field-error';
-import { useAddSpotMutation } from '@/hooks/use-add-spot';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
+import { Button } from '@/components/ui/controls/button';
+import { FieldError } from '@/components/ui/controls/field-error';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useAddSpotMutation } from '@/hooks/spots/use-add-spot';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { getErrorText } from '@/services/error-text';
 

@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '@/components/ui/confirmation-sheet';
-import { CALM_SCENE } from '@/domain/scene';
-import { useAddSpotMutation } from '@/hooks/use-add-spot';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
-import { useSession } from '@/hooks/use-session';
+import { ConfirmationSheet } from '@/components/ui/layout/confirmation-sheet';
+import { CALM_SCENE } from '@/domain/forecast/scene';
+import { useRequireSignIn } from '@/hooks/account/use-require-sign-in';
+import { useSession } from '@/hooks/account/use-session';
+import { useAddSpotMutation } from '@/hooks/spots/use-add-spot';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { getErrorText } from '@/services/error-text';
 

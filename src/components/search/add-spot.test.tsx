@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { renderApp } from '../../../test/render-app';
 import { completeSignIn } from '../../../test/sign-in';
 

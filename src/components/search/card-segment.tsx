@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Separator } from '@/components/ui/separator';
+import { Separator } from '@/components/ui/layout/separator';
 import { RADII, SIZES } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 interface CardSegmentProps {
   isFirst: boolean;

@@ -3,7 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner } from '@/components/ui/feedback/banner';
 
 import type { SearchCriteria } from './use-search-criteria';
 

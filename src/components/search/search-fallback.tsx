@@ -2,10 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { ListSkeleton } from '@/components/ui/feedback/skeleton';
 
 import type { SearchCriteria } from './use-search-criteria';
 

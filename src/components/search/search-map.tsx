@@ -5,8 +5,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MapCard } from '@/components/map/map-card';
 import { createSpotMarker } from '@/components/map/spot-marker';
 import { SPACING } from '@/constants/theme';
-import { EUROPE_BOUNDS, getEnclosingBounds } from '@/domain/map-bounds';
-import { useAppServices } from '@/hooks/use-app-services';
+import { EUROPE_BOUNDS, getEnclosingBounds } from '@/domain/map/map-bounds';
+import { useAppServices } from '@/hooks/app/use-app-services';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 import type { SearchCriteria } from './use-search-criteria';

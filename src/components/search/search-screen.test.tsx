@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getBoundsCenter } from '@/domain/map-bounds';
+import { getBoundsCenter } from '@/domain/map/map-bounds';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { device } from '../../../test/fake-device';
-import { pressButton } from '../../../test/press-button';
+import { pressButton } from '../../../test/press-controls';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 
 async function openSearch(options = {}) {

@@ -4,14 +4,14 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { QueryBanner } from '@/components/ui/query-banner';
-import { Screen } from '@/components/ui/screen';
-import { SearchInput } from '@/components/ui/search-input';
+import { SearchInput } from '@/components/ui/controls/search-input';
+import { QueryBanner } from '@/components/ui/feedback/query-banner';
+import { Screen } from '@/components/ui/layout/screen';
 import { SPACING } from '@/constants/theme';
-import { ADD_SPOT_MUTATION_KEY } from '@/hooks/use-add-spot';
-import { useBottomClearance } from '@/hooks/use-bottom-clearance';
-import { useFollows } from '@/hooks/use-follows';
-import { MAX_SEARCH_LENGTH, MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/use-spot-search';
+import { ADD_SPOT_MUTATION_KEY } from '@/hooks/spots/use-add-spot';
+import { useFollows } from '@/hooks/spots/use-follows';
+import { MAX_SEARCH_LENGTH, MAX_SPOT_COUNT, useSpotSearch } from '@/hooks/spots/use-spot-search';
+import { useBottomClearance } from '@/hooks/ui/use-bottom-clearance';
 import type { ApiSchemas } from '@/services/api/api-client';
 import { openSpot } from '@/services/navigation';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpotStatusTag } from '@/components/spot/spot-status-tag';
-import { ListRow } from '@/components/ui/list';
-import { useFormatters } from '@/hooks/use-formatters';
+import { ListRow } from '@/components/ui/layout/list';
+import { useFormatters } from '@/hooks/app/use-formatters';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 interface SpotRowProps {

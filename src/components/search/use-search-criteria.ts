@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { getCircleBounds, type MapBounds } from '@/domain/map-bounds';
-import { useDebouncedSearchText } from '@/hooks/use-spot-search';
+import { getCircleBounds, type MapBounds } from '@/domain/map/map-bounds';
+import { useDebouncedSearchText } from '@/hooks/spots/use-spot-search';
 import { requestPosition, type PositionResult } from '@/services/location';
 
 const NEARBY_RADIUS_KM = 100;

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow } from '@/components/ui/list';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { Text } from '@/components/ui/content/text';
+import { ListGroup, ListRow } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { useErrorToast } from '@/hooks/ui/use-error-toast';
 import { appVersion, buildConfig } from '@/services/build-config';
 
 const LEGAL_PAGES = ['safety', 'privacy', 'terms', 'credits'] as const;

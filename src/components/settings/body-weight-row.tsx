@@ -1,15 +1,19 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { ListRow } from '@/components/ui/list';
-import { TextLink } from '@/components/ui/text-link';
-import { MAX_BODY_WEIGHT_KG, MIN_BODY_WEIGHT_KG, parseBodyWeightKg } from '@/domain/settings';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSettings } from '@/hooks/use-settings';
-import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { Button } from '@/components/ui/controls/button';
+import { Field } from '@/components/ui/controls/field';
+import { TextLink } from '@/components/ui/controls/text-link';
+import { BottomSheet } from '@/components/ui/layout/bottom-sheet';
+import { ListRow } from '@/components/ui/layout/list';
+import {
+  MAX_BODY_WEIGHT_KG,
+  MIN_BODY_WEIGHT_KG,
+  parseBodyWeightKg,
+} from '@/domain/account/settings';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useUpdateSettings } from '@/hooks/app/use-update-settings';
 
 export function BodyWeightRow(): ReactNode {
   const { t } = useTranslation();

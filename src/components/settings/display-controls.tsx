@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedControl } from '@/components/ui/controls/segmented-control';
 import { SIZES, SPACING } from '@/constants/theme';
-import { THEME_SETTINGS } from '@/domain/settings';
-import { TEMP_UNITS, WIND_UNITS } from '@/domain/units';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { useSettings } from '@/hooks/use-settings';
-import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { THEME_SETTINGS } from '@/domain/account/settings';
+import { TEMP_UNITS, WIND_UNITS } from '@/domain/format/units';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useUpdateSettings } from '@/hooks/app/use-update-settings';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 
 /** The controls for wind unit, temperature unit and theme. */
 export function DisplayControls(): ReactNode {

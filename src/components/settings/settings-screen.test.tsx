@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { limitStorageToCurrentSize } from '../../../test/memory-async-storage';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 import { renderApp } from '../../../test/render-app';
 
 async function submitBodyWeight(text: string) {

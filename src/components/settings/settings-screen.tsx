@@ -6,9 +6,9 @@ import { AlertsSection } from '@/components/alerts/alerts-section';
 import { GetProCard } from '@/components/billing/get-pro-card';
 import { PlanRow } from '@/components/billing/plan-row';
 import { RestoreRow } from '@/components/billing/restore-row';
-import { Card } from '@/components/ui/card';
-import { ListGroup } from '@/components/ui/list';
-import { Screen } from '@/components/ui/screen';
+import { Card } from '@/components/ui/layout/card';
+import { ListGroup } from '@/components/ui/layout/list';
+import { Screen } from '@/components/ui/layout/screen';
 
 import { AboutSection } from './about-section';
 import { BodyWeightRow } from './body-weight-row';

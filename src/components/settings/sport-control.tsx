@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SPORTS } from '@/domain/sport';
-import { useSettings } from '@/hooks/use-settings';
-import { useUpdateSettings } from '@/hooks/use-update-settings';
+import { SegmentedControl } from '@/components/ui/controls/segmented-control';
+import { SPORTS } from '@/domain/account/sport';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useUpdateSettings } from '@/hooks/app/use-update-settings';
 
 export function SportControl(): ReactNode {
   const { t } = useTranslation();

@@ -9,12 +9,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SIZES } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 import type {
   PlatformButtonProps,
   PlatformIdentity,
   PlatformSignIn,
-} from '@/services/platform-sign-in';
+} from '@/services/account/platform-sign-in';
 
 function AppleButton({ onPress }: PlatformButtonProps): ReactNode {
   const { scheme } = useTheme();

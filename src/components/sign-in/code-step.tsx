@@ -3,16 +3,16 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { CodeField } from '@/components/ui/code-field';
-import { Text } from '@/components/ui/text';
-import { TextLink } from '@/components/ui/text-link';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { CodeField } from '@/components/ui/controls/code-field';
+import { TextLink } from '@/components/ui/controls/text-link';
 import {
   useCodeRequestMutation,
   useCodeSignInMutation,
   type PlatformCredential,
-} from '@/hooks/use-sign-in';
-import { useToast } from '@/hooks/use-toast';
+} from '@/hooks/account/use-sign-in';
+import { useToast } from '@/hooks/ui/use-toast';
 import { hasErrorCode } from '@/services/api/api-error';
 
 import { RequestErrorBanner } from './request-error-banner';

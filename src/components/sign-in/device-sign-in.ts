@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { PlatformSignIn } from '@/services/platform-sign-in';
+import type { PlatformSignIn } from '@/services/account/platform-sign-in';
 
 import { appleSignIn } from './apple-sign-in';
 import { createGoogleSignIn } from './google-sign-in';

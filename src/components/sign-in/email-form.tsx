@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { useCodeRequestMutation } from '@/hooks/use-sign-in';
+import { Button } from '@/components/ui/controls/button';
+import { Field } from '@/components/ui/controls/field';
+import { useCodeRequestMutation } from '@/hooks/account/use-sign-in';
 import { hasErrorCode } from '@/services/api/api-error';
 
 import { RequestErrorBanner } from './request-error-banner';

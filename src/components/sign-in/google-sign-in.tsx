@@ -1,9 +1,9 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '@/hooks/use-theme';
-import { requestGoogleIdentity } from '@/services/google-identity';
-import type { PlatformButtonProps, PlatformSignIn } from '@/services/platform-sign-in';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { requestGoogleIdentity } from '@/services/account/google-identity';
+import type { PlatformButtonProps, PlatformSignIn } from '@/services/account/platform-sign-in';
 
 // The package is imported on first use, because it throws where its native module is not linked.
 const GoogleSignInButton = lazy(async () => ({

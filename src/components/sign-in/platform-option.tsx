@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { Separator } from '@/components/ui/separator';
-import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { Banner } from '@/components/ui/feedback/banner';
+import { Spinner } from '@/components/ui/feedback/spinner';
+import { Separator } from '@/components/ui/layout/separator';
 import { SPACING } from '@/constants/theme';
-import { type PlatformSignInMutation, useAcceptedPlatformSignIn } from '@/hooks/use-sign-in';
+import {
+  useAcceptedPlatformSignIn,
+  type PlatformSignInMutation,
+} from '@/hooks/account/use-sign-in';
 import { isNetworkError, isRateLimitError } from '@/services/api/api-error';
 
 import { RequestErrorBanner } from './request-error-banner';

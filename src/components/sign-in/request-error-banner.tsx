@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner } from '@/components/ui/feedback/banner';
 import { hasErrorCode, isNetworkError, isRateLimitError } from '@/services/api/api-error';
 import { getErrorText } from '@/services/error-text';
 

@@ -13,10 +13,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import type { SignInReason } from '@/domain/sign-in-reason';
+import type { SignInReason } from '@/domain/account/sign-in-reason';
 
 import { useSignInReason } from './use-sign-in-reason';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { testIdentitySignIn } from '../../../dev/test-identity-sign-in';
-import { pressButton, pressRadio } from '../../../test/press-button';
+import { pressButton, pressRadio } from '../../../test/press-controls';
 import { installApp, renderApp, setDeviceOnline } from '../../../test/render-app';
 import { completeSignIn, enterCode, submitEmail } from '../../../test/sign-in';
 

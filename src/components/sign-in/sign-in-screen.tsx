@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameForm } from '@/components/account/display-name-form';
-import { Screen } from '@/components/ui/screen';
-import { useSession } from '@/hooks/use-session';
-import { usePlatformSignInMutation } from '@/hooks/use-sign-in';
+import { Screen } from '@/components/ui/layout/screen';
+import { useSession } from '@/hooks/account/use-session';
+import { usePlatformSignInMutation } from '@/hooks/account/use-sign-in';
 import { goBack } from '@/services/navigation';
 
 import { CodeStep } from './code-step';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppIcon } from '@/components/ui/app-icon';
-import { Text } from '@/components/ui/text';
+import { AppIcon } from '@/components/ui/content/app-icon';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
 
 /** In a shorter window the form needs the icon's room to fit above the keyboard. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LegalLinks } from '@/components/legal/legal-links';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
 
 export function TermsNote(): ReactNode {

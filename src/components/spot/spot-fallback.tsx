@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ForecastSkeleton } from '@/components/forecast/forecast-skeleton';
 import { SceneScreen } from '@/components/scene/scene-screen';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import type { QueryStatus } from '@/components/ui/query-banner';
-import { QueryErrorState } from '@/components/ui/query-error-state';
-import { CALM_SCENE, ERROR_SCENE, NIGHT_SCENE } from '@/domain/scene';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty-state';
+import type { QueryStatus } from '@/components/ui/feedback/query-banner';
+import { QueryErrorState } from '@/components/ui/feedback/query-error-state';
+import { CALM_SCENE, ERROR_SCENE, NIGHT_SCENE } from '@/domain/forecast/scene';
 import { ApiError } from '@/services/api/api-error';
 import { goBack } from '@/services/navigation';
 

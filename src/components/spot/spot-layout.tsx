@@ -8,10 +8,10 @@ import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createTabIcon, TabBar } from '@/components/ui/tab-bar';
-import { CurrentSpotContext } from '@/hooks/use-current-spot';
-import { useSpot } from '@/hooks/use-spot';
-import { useSpotForecast } from '@/hooks/use-spot-forecast';
+import { createTabIcon, TabBar } from '@/components/ui/layout/tab-bar';
+import { CurrentSpotContext } from '@/hooks/spots/use-current-spot';
+import { useSpot } from '@/hooks/spots/use-spot';
+import { useSpotForecast } from '@/hooks/spots/use-spot-forecast';
 
 import { SpotFallback } from './spot-fallback';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { STUB_SPOTS } from '../../../dev/stub-server/spots';
 import { installForecastApp } from '../../../test/forecast-app';
-import { pressButton, pressTab } from '../../../test/press-button';
+import { pressButton, pressTab } from '../../../test/press-controls';
 
 const { torbole, walchensee } = STUB_SPOTS;
 const addUrlListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');

@@ -5,7 +5,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusTag } from '@/components/ui/status-tag';
+import { StatusTag } from '@/components/ui/content/status-tag';
 import type { ApiSchemas } from '@/services/api/api-client';
 
 const TAG_STYLES = {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCALLOP_EDGE_HEIGHT, SkyHeader } from '@/components/scene/sky-header';
-import { PageBody, type PageBodyProps } from '@/components/ui/page-body';
+import { PageBody, type PageBodyProps } from '@/components/ui/layout/page-body';
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { useSpotHeader } from './use-spot-header';
 

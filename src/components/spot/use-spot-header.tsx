@@ -1,7 +1,7 @@
 import { FollowButton } from '@/components/follows/follow-button';
-import type { HeaderBarProps } from '@/components/ui/header-bar';
-import { useCurrentSpot } from '@/hooks/use-current-spot';
-import { useFormatters } from '@/hooks/use-formatters';
+import type { HeaderBarProps } from '@/components/ui/layout/header-bar';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useCurrentSpot } from '@/hooks/spots/use-current-spot';
 import { goBack } from '@/services/navigation';
 
 export function useSpotHeader(): HeaderBarProps {

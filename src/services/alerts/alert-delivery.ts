@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { GRADES } from '@/domain/grade';
+import { GRADES } from '@/domain/forecast/grade';
 
 import { unwrapResponse, type ApiClient, type ApiSchemas } from '../api/api-client';
 import { createPersistedStore } from '../storage/persisted-store';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Grade, GRADES } from '@/domain/grade';
+import { GRADES, type Grade } from '@/domain/forecast/grade';
 
 import { createPersistedStore } from '../storage/persisted-store';
 

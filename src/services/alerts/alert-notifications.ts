@@ -1,13 +1,13 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { selectClockSettings } from '@/domain/clock-settings';
-import { createSpotUrl } from '@/services/spot-links';
+import { selectClockSettings } from '@/domain/time/clock-settings';
 
 import type { ApiClient, ApiSchemas } from '../api/api-client';
 import { i18n } from '../i18n';
-import type { AlertNotification, PushGateway } from '../push-gateway';
+import { createSpotUrl } from '../spot-links';
 import { deliverAlerts } from './alert-delivery';
 import { formatAlert } from './alert-text';
+import type { AlertNotification, PushGateway } from './push-gateway';
 
 function buildNotification(alert: ApiSchemas['Alert']): AlertNotification {
   const locale = getLocales().find(({ languageCode }) => languageCode === alert.language);

@@ -1,10 +1,10 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { sessionStore } from '../account/session-store';
 import { createSessionApiClient } from '../api/session-api-client';
 import type { AppServices } from '../app-services';
 import { restoreLocalData } from '../local-data';
-import { sessionStore } from '../session-store';
 import { showDueAlerts } from './alert-notifications';
 
 const TASK_NAME = 'deliver-alerts';

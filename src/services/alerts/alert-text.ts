@@ -1,4 +1,4 @@
-import { createFormatters, type FormatterOptions } from '@/domain/formatters';
+import { createFormatters, type FormatterOptions } from '@/domain/format/formatters';
 
 import type { ApiSchemas } from '../api/api-client';
 

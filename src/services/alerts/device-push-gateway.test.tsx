@@ -5,8 +5,8 @@ import { defineTask } from 'expo-task-manager';
 import { buildAlert } from '../../../dev/stub-server/alert-stub';
 import { device } from '../../../test/fake-device';
 import { installApp } from '../../../test/render-app';
+import { deleteSession, sessionStore } from '../account/session-store';
 import { restoreLocalData } from '../local-data';
-import { deleteSession, sessionStore } from '../session-store';
 import { defineAlertTask } from './alert-task';
 import { createDevicePushGateway } from './device-push-gateway';
 

@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 
 import { i18n } from '../i18n';
-import type { NotificationPermission, PushGateway } from '../push-gateway';
 import { cancelAlertTask, scheduleAlertTask } from './alert-task';
 import { createDeviceRegistration, type ServerAccess } from './device-registration';
+import type { NotificationPermission, PushGateway } from './push-gateway';
 
 const CHANNEL_ID = 'session-alerts';
 

@@ -1,8 +1,8 @@
+import { sessionStore } from '../account/session-store';
 import { unwrapResponse } from '../api/api-client';
 import { createSessionApiClient } from '../api/session-api-client';
 import type { AppServices } from '../app-services';
-import type { PushGateway } from '../push-gateway';
-import { sessionStore } from '../session-store';
+import type { PushGateway } from './push-gateway';
 
 export type ServerAccess = Pick<AppServices, 'apiBaseUrl' | 'tokenStorage'>;
 

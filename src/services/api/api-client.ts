@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time/time';
 
 import { createNetworkError, createResponseError } from './api-error';
 import type { components, paths } from './api-schema';

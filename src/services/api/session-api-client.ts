@@ -1,7 +1,7 @@
+import { deleteSession, sessionStore } from '../account/session-store';
 import type { AppServices } from '../app-services';
 import { getDeviceId } from '../device-id';
-import { deleteSession, sessionStore } from '../session-store';
-import { type ApiClient, createApiClient } from './api-client';
+import { createApiClient, type ApiClient } from './api-client';
 
 /** Creates the client that calls the API as this device and its signed-in user. */
 export function createSessionApiClient({

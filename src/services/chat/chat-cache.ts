@@ -9,7 +9,7 @@ import {
   type Chat,
   type ChatChanges,
   type MessagePage,
-} from '@/domain/chat';
+} from '@/domain/community/chat';
 
 import { unwrapResponse, type ApiClient } from '../api/api-client';
 import { resynchronizeQueries } from '../query/resynchronize-queries';

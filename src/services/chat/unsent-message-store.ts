@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { UnsentMessage } from '@/domain/chat';
+import type { UnsentMessage } from '@/domain/community/chat';
 
 import { createPersistedStore } from '../storage/persisted-store';
 

@@ -1,6 +1,6 @@
-import { ExponentialBackoff, type Websocket, WebsocketBuilder } from 'websocket-ts';
+import { ExponentialBackoff, WebsocketBuilder, type Websocket } from 'websocket-ts';
 
-import { SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time/time';
 
 import type { ApiSchemas } from '../api/api-client';
 

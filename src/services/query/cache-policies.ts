@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time/time';
 
 declare module '@tanstack/react-query' {
   interface Register {

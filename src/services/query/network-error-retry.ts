@@ -1,6 +1,6 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import { SECOND_MS } from '@/domain/time';
+import { SECOND_MS } from '@/domain/time/time';
 
 import { isNetworkError } from '../api/api-error';
 

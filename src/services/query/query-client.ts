@@ -1,6 +1,6 @@
 import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS } from '@/domain/time/time';
 
 import { isNetworkError, isServerError } from '../api/api-error';
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS } from '@/domain/time/time';
 
 import { parseEntry, QUERY_KEY_PREFIX, readEntries } from '../storage/key-value-storage';
 import { CACHE_POLICIES } from './cache-policies';

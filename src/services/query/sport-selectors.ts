@@ -1,4 +1,4 @@
-import { SPORT_THRESHOLDS_KT, type Sport } from '@/domain/sport';
+import { SPORT_THRESHOLDS_KT, type Sport } from '@/domain/account/sport';
 
 import type { ApiSchemas } from '../api/api-client';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { CheckInRecord } from '@/domain/rating-prompt';
-import { SPORTS } from '@/domain/sport';
+import { SPORTS } from '@/domain/account/sport';
+import type { CheckInRecord } from '@/domain/community/rating-prompt';
 
 import { createPersistedStore } from '../storage/persisted-store';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { PromptSchedule } from '@/domain/wind-prompt';
+import type { PromptSchedule } from '@/domain/community/wind-prompt';
 
 import { createPersistedStore } from '../storage/persisted-store';
 

@@ -2,8 +2,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { buildQueuedReport } from '../../../test/report-builders';
+import { sessionStore } from '../account/session-store';
 import { ApiError, createNetworkError } from '../api/api-error';
-import { sessionStore } from '../session-store';
 import { restorePersistedStores } from '../storage/persisted-store';
 import { enqueueReport, reportQueueStore } from './report-queue';
 import { startReportSender } from './report-sender';

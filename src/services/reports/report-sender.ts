@@ -1,16 +1,16 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/time';
 
+import { sessionStore } from '../account/session-store';
 import { ApiError } from '../api/api-error';
-import { sessionStore } from '../session-store';
 import {
   listSendableEntries,
-  type QueueEntry,
-  type RejectionReason,
   removeQueueEntry,
   subscribeToEnqueuedReports,
   updateQueueEntry,
+  type QueueEntry,
+  type RejectionReason,
 } from './report-queue';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;

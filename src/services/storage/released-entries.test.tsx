@@ -1,16 +1,15 @@
-import { chatDraftStore, measurementDraftStore, noteDraftStore } from '@/services/draft-stores';
-
 import { memoryAsyncStorage } from '../../../test/memory-async-storage';
+import { guestChoiceStore } from '../account/profile-sync';
+import { profileStore } from '../account/session-store';
 import { unacknowledgedAlertStore } from '../alerts/alert-delivery';
 import { alertGradeStore } from '../alerts/alert-grade-store';
+import { unfinishedPurchaseStore } from '../billing/pro-purchase';
 import { unsentMessageStore } from '../chat/unsent-message-store';
 import { getDeviceId } from '../device-id';
-import { unfinishedPurchaseStore } from '../pro-purchase';
-import { guestChoiceStore } from '../profile-sync';
+import { chatDraftStore, measurementDraftStore, noteDraftStore } from '../draft-stores';
 import { checkInRecordStore } from '../reports/check-in-record-store';
 import { promptScheduleStore } from '../reports/prompt-schedule-store';
 import { reportQueueStore } from '../reports/report-queue';
-import { profileStore } from '../session-store';
 import { settingsStore } from '../settings-store';
 import { restorePersistedStores } from './persisted-store';
 

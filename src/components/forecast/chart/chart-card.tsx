@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
-import { useNowMs } from '@/hooks/use-now-ms';
-import { useSettings } from '@/hooks/use-settings';
+import { Card } from '@/components/ui/layout/card';
+import { useNowMs } from '@/hooks/app/use-now-ms';
+import { useSettings } from '@/hooks/app/use-settings';
 
 import type { DayForecast } from '../day-forecast';
 import type { SpotForecast } from '../forecast-types';

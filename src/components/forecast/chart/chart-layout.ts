@@ -1,8 +1,8 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 
-import type { WindUnit } from '@/domain/units';
-import { buildWindAxis } from '@/domain/wind-axis';
+import { buildWindAxis } from '@/domain/forecast/wind-axis';
+import type { WindUnit } from '@/domain/format/units';
 
 import type { DayForecast } from '../day-forecast';
 import type { SpotForecast } from '../forecast-types';

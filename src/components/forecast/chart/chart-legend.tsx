@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, type LineProps } from 'react-native-svg';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import type { Sport } from '@/domain/sport';
-import { useTheme } from '@/hooks/use-theme';
+import type { Sport } from '@/domain/account/sport';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 export function ChartLegend({
   sport,

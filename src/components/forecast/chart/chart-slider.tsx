@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 
-import { HOUR_MS } from '@/domain/time';
-import { useFormatters } from '@/hooks/use-formatters';
+import { HOUR_MS } from '@/domain/time/time';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import { moveCursor, useCursorSlot, type CursorProps } from './cursor-store';
 import { useSlotTexts } from './use-slot-texts';

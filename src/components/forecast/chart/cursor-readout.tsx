@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { DirectionValue, MetricValue } from '../metric-value';
 import { useCursorSlot, type CursorProps } from './cursor-store';

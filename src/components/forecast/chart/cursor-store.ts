@@ -1,7 +1,7 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { getEpochMs, HOUR_MS } from '@/domain/time';
-import type { TimeAxis } from '@/domain/time-axis';
+import type { TimeAxis } from '@/domain/forecast/time-axis';
+import { getEpochMs, HOUR_MS } from '@/domain/time/time';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { findPeakSlot, type DayForecast, type HourSlot } from '../day-forecast';

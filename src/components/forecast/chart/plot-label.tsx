@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { RADII, type ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const LABEL_BOX = { width: 96, height: 24 };
 export const AXIS_LABEL_X = 21;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { HourSlot } from '../day-forecast';
 import { getWindowLabelKey } from '../window-label';

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { RADII, SPACING } from '@/constants/theme';
-import { getEpochMs } from '@/domain/time';
-import { isOnAxis } from '@/domain/time-axis';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
-import { useTheme } from '@/hooks/use-theme';
+import { isOnAxis } from '@/domain/forecast/time-axis';
+import { getEpochMs } from '@/domain/time/time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import {
   CHART_ROWS,

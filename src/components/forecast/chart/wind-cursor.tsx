@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES } from '@/constants/theme';
-import { useAppLocale } from '@/hooks/use-app-locale';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useTheme } from '@/hooks/use-theme';
+import { useAppLocale } from '@/hooks/app/use-app-locale';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { WINDOW_LABEL_HEIGHT } from '../window-label';
 import { CHART_ROWS, clampLabelX } from './chart-layout';

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { WindArrow } from '@/components/ui/wind-arrow';
-import { useFormatters } from '@/hooks/use-formatters';
+import { WindArrow } from '@/components/ui/content/wind-arrow';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import { WindowLabel } from '../window-label';
 import { CHART_ROWS, type ChartLayout } from './chart-layout';

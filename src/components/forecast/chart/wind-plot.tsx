@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { SIZES } from '@/constants/theme';
-import { getEpochMs } from '@/domain/time';
-import { useTheme } from '@/hooks/use-theme';
+import { getEpochMs } from '@/domain/time/time';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import {
   buildSeriesPaths,

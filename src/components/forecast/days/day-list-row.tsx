@@ -8,12 +8,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { Text } from '@/components/ui/content/text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
+import { useTheme } from '@/hooks/ui/use-theme';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import type { DayForecast } from '../day-forecast';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ui/list';
-import { SectionHeader } from '@/components/ui/section-header';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 
 import type { DayForecast } from '../day-forecast';
 import { DayListRow } from './day-list-row';

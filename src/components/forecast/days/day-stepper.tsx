@@ -3,11 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { SectionHeader } from '@/components/ui/section-header';
-import { countDaysBetween, getLocalDate } from '@/domain/local-time';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { SectionHeader } from '@/components/ui/layout/section-header';
+import { countDaysBetween, getLocalDate } from '@/domain/time/local-time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
 
 import type { DayForecast } from '../day-forecast';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween, getLocalDate } from '@/domain/local-time';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { countDaysBetween, getLocalDate } from '@/domain/time/local-time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
 import { isDayUngraded } from '@/services/query/sport-selectors';
 
 import type { DayForecast } from '../day-forecast';

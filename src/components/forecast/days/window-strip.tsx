@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/theme';
-import type { TimeAxis } from '@/domain/time-axis';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useTheme } from '@/hooks/use-theme';
+import type { TimeAxis } from '@/domain/forecast/time-axis';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { PlotLabel } from '../chart/plot-label';
 import type { SessionWindow } from '../forecast-types';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/ui/text';
-import { convertFromKnots } from '@/domain/units';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSettings } from '@/hooks/use-settings';
+import { Text } from '@/components/ui/content/text';
+import { convertFromKnots } from '@/domain/format/units';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useSettings } from '@/hooks/app/use-settings';
 
 import type { SpotForecast } from '../forecast-types';
 import { BarRow, MethodBlock } from './method-block';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar } from '@/components/ui/progress';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { ProgressBar } from '@/components/ui/feedback/progress';
 import { SPACING, type ColorName } from '@/constants/theme';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { useIsLargeText } from '@/hooks/ui/use-is-large-text';
 
 interface MethodBlockProps {
   title: string;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotStatusTag } from '@/components/spot/spot-status-tag';
-import { ListGroup } from '@/components/ui/list';
-import { ProgressBar } from '@/components/ui/progress';
-import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
+import { ProgressBar } from '@/components/ui/feedback/progress';
+import { ListGroup } from '@/components/ui/layout/list';
+import { SectionHeader } from '@/components/ui/layout/section-header';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import type { SpotForecast } from '../forecast-types';
 import { AccuracyBlock, CorrectionBlock, ModelMixBlock } from './learning-blocks';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { SpotForecast } from '../forecast-types';
 import { MethodBlock } from './method-block';

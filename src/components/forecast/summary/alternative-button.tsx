@@ -4,9 +4,9 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
-import { useFormatters } from '@/hooks/use-formatters';
+import { Text } from '@/components/ui/content/text';
+import { Button } from '@/components/ui/controls/button';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { SessionWindow } from '../forecast-types';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnswerCard, type Answer } from '@/components/ui/answer-card';
-import { getEpochMs } from '@/domain/time';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useNowMs } from '@/hooks/use-now-ms';
+import { AnswerCard, type Answer } from '@/components/ui/content/answer-card';
+import { getEpochMs } from '@/domain/time/time';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useNowMs } from '@/hooks/app/use-now-ms';
 import { isDayUngraded } from '@/services/query/sport-selectors';
 
 import {

@@ -2,9 +2,9 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { getEpochMs } from '@/domain/time';
-import { useFormatters } from '@/hooks/use-formatters';
+import { Banner } from '@/components/ui/feedback/banner';
+import { getEpochMs } from '@/domain/time/time';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { DayForecast } from '../day-forecast';
 import type { ForecastTide, SessionWindow } from '../forecast-types';

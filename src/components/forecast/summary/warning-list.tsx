@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
-import { useFormatters } from '@/hooks/use-formatters';
+import { Banner } from '@/components/ui/feedback/banner';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { ForecastWarning } from '../forecast-types';
 

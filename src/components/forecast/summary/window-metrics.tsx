@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/content/text';
 import { SIZES, SPACING } from '@/constants/theme';
-import { joinRange } from '@/domain/formatters';
-import { suggestGearSize } from '@/domain/gear-size';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSettings } from '@/hooks/use-settings';
-import { useTheme } from '@/hooks/use-theme';
+import { suggestGearSize } from '@/domain/forecast/gear-size';
+import { joinRange } from '@/domain/format/formatters';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useSettings } from '@/hooks/app/use-settings';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import type { DayOverview, SessionWindow } from '../forecast-types';
 import { DirectionValue, MetricValue } from '../metric-value';

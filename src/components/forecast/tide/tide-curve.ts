@@ -1,6 +1,6 @@
-import { findUsableTideSpans, type TidePoint } from '@/domain/tide-spans';
-import { getEpochMs } from '@/domain/time';
-import { isOnAxis, type TimeSpan } from '@/domain/time-axis';
+import { findUsableTideSpans, type TidePoint } from '@/domain/forecast/tide-spans';
+import { isOnAxis, type TimeSpan } from '@/domain/forecast/time-axis';
+import { getEpochMs } from '@/domain/time/time';
 
 import type { DayForecast } from '../day-forecast';
 import type { ForecastTide } from '../forecast-types';

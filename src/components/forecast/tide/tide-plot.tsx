@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { SIZES } from '@/constants/theme';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatters } from '@/hooks/app/use-formatters';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 import { buildSeriesPaths, clampLabelX, type ChartLayout } from '../chart/chart-layout';
 import { useCursorSlot, type CursorProps } from '../chart/cursor-store';

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { RangeText } from '@/components/ui/range-text';
-import { Separator } from '@/components/ui/separator';
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/content/icon';
+import { RangeText } from '@/components/ui/content/range-text';
+import { Text } from '@/components/ui/content/text';
+import { Separator } from '@/components/ui/layout/separator';
 import { SPACING } from '@/constants/theme';
-import { describeTideRange } from '@/domain/tide-range-text';
-import type { TimeSpan } from '@/domain/time-axis';
-import { useFormatters } from '@/hooks/use-formatters';
+import { describeTideRange } from '@/domain/forecast/tide-range-text';
+import type { TimeSpan } from '@/domain/forecast/time-axis';
+import { useFormatters } from '@/hooks/app/use-formatters';
 
 import type { CursorProps } from '../chart/cursor-store';
 import type { ForecastTide } from '../forecast-types';

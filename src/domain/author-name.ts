@@ -1,7 +1,0 @@
-import type { TFunction } from 'i18next';
-
-import type { ChatAuthor } from '@/domain/chat';
-
-export function getAuthorName(author: ChatAuthor | null, t: TFunction): string {
-  return author ? (author.displayName ?? t('common.authors.unnamed')) : t('common.authors.deleted');
-}

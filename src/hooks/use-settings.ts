@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-
-import type { Settings } from '@/domain/settings';
-import { settingsStore } from '@/services/settings-store';
-
-export function useSettings(): Settings {
-  return useStore(settingsStore);
-}
