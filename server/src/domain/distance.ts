@@ -2,6 +2,7 @@ import { convertToRadians } from './angles.ts';
 import type { Position } from './terrain/sample-grid.ts';
 
 const EARTH_RADIUS_KM = 6371;
+export const KM_PER_LATITUDE_DEG = EARTH_RADIUS_KM * convertToRadians(1);
 
 /** The great-circle distance, by the haversine formula. */
 export function computeDistanceKm(from: Position, to: Position): number {

@@ -50,10 +50,11 @@ export async function selectStoredWindows(
      ORDER BY start_time, spot_id, sport`,
     conditions.map(([, value]) => value),
   );
+  // With a leading spread, V8 gives each object its own hidden class, which slows every read.
   return rows.map(({ start, end, ...row }) => ({
-    ...row,
     startMs: start.getTime(),
     endMs: end.getTime(),
+    ...row,
   }));
 }
 

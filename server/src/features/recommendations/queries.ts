@@ -4,12 +4,11 @@ import { type Queryable, selectRows } from '../../db/database.ts';
 import { type ReplicatedRow, ROW_UPDATED_AT_COLUMN } from '../../db/replica.ts';
 import type { Sport } from '../../domain/enums.ts';
 import type { ForecastOverview } from '../forecasts/queries.ts';
-import type { SessionWindow } from '../forecasts/schemas.ts';
-import { selectSessionWindows } from '../forecasts/window-queries.ts';
+import { selectStoredWindows, type StoredWindow } from '../forecasts/window-queries.ts';
 
 /** What ranking needs of one spot's forecast for one sport. */
 export interface Outlook extends ForecastOverview, ReplicatedRow {
-  safeWindows: SessionWindow[];
+  safeWindowsByDate: Record<string, StoredWindow[]>;
 }
 
 /** Windows change only together with their forecast, so its `row_updated_at` covers them. */
@@ -24,7 +23,7 @@ export async function selectChangedOutlooks(
      FROM forecasts WHERE sport = ? AND row_updated_at > ?`,
     [sport, cursor],
   );
-  const windows = await selectSessionWindows(queryable, {
+  const windows = await selectStoredWindows(queryable, {
     spotIds: overviews.map(({ spotId }) => spotId),
     sport,
     isSafe: true,
@@ -32,7 +31,7 @@ export async function selectChangedOutlooks(
   });
   const windowsBySpotId = groupBy(windows, ({ spotId }) => spotId);
   return overviews.map((overview) => ({
-    safeWindows: windowsBySpotId[overview.spotId] ?? [],
+    safeWindowsByDate: groupBy(windowsBySpotId[overview.spotId] ?? [], ({ date }) => date),
     ...overview,
   }));
 }

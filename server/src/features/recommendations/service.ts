@@ -2,10 +2,10 @@ import { orderBy, round, uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { computeDistanceKm } from '../../domain/distance.ts';
+import { computeDistanceKm, KM_PER_LATITUDE_DEG } from '../../domain/distance.ts';
 import { FORECAST_MAX_AGE_MS } from '../../domain/forecast/forecast-age.ts';
 import { type Candidate, computeRankScore, rankCandidates } from '../../domain/recommendation.ts';
-import type { SessionWindow } from '../forecasts/schemas.ts';
+import { convertToSessionWindow, type StoredWindow } from '../forecasts/window-queries.ts';
 import type { Spot } from '../spots/schemas.ts';
 import { getUsableTideRanges } from '../tides/service.ts';
 import { getTideStation } from '../tides/stations.ts';
@@ -28,7 +28,7 @@ interface Area {
 }
 
 interface CandidateWindow extends Candidate, ForecastSpot {
-  window: SessionWindow;
+  storedWindow: StoredWindow;
 }
 
 async function loadArea(
@@ -42,6 +42,8 @@ async function loadArea(
   ]);
   const area: Area = { spotCount: 0, forecastSpots: [] };
   for (const { spot } of spots.rowsBySpotId.values()) {
+    // The latitude alone excludes most spots, without trigonometry.
+    if (Math.abs(spot.lat - query.lat) * KM_PER_LATITUDE_DEG > query.radiusKm) continue;
     const distanceKm = computeDistanceKm(query, spot);
     if (distanceKm > query.radiusKm) continue;
     area.spotCount++;
@@ -53,19 +55,17 @@ async function loadArea(
   return area;
 }
 
-function hasEnded(window: SessionWindow, now: Date): boolean {
-  return Date.parse(window.end) <= now.getTime();
-}
-
+/** The safe windows of `date` that have not ended. */
 function listCandidates({ forecastSpots }: Area, date: string, now: Date): CandidateWindow[] {
-  return forecastSpots.flatMap(({ spot, distanceKm, outlook }) =>
-    outlook.safeWindows
-      .filter((window) => window.date === date && !hasEnded(window, now))
-      .map((window) => {
-        const { spotId, score, tideFit } = window;
-        return { spotId, score, tideFit, distanceKm, spot, outlook, window };
-      }),
-  );
+  const candidates: CandidateWindow[] = [];
+  for (const { spot, distanceKm, outlook } of forecastSpots) {
+    for (const storedWindow of outlook.safeWindowsByDate[date] ?? []) {
+      const { spotId, score, tideFit, endMs } = storedWindow;
+      if (endMs <= now.getTime()) continue;
+      candidates.push({ spotId, score, tideFit, distanceKm, spot, outlook, storedWindow });
+    }
+  }
+  return candidates;
 }
 
 async function buildRecommendations(
@@ -76,7 +76,8 @@ async function buildRecommendations(
   const tidalSpots = candidates.filter(({ tideFit }) => tideFit !== null).map(({ spot }) => spot);
   const tideRanges = await getUsableTideRanges(queryable, tidalSpots);
 
-  const recommendations = candidates.map(({ spot, window, distanceKm, outlook }) => {
+  const recommendations = candidates.map(({ spot, storedWindow, distanceKm, outlook }) => {
+    const window = convertToSessionWindow(storedWindow);
     const tide = { station: getTideStation(spot.slug), usableRange: tideRanges.get(spot.id) };
     const reason = buildReason(window, tide, now);
     return {
@@ -100,12 +101,17 @@ function getEmptyReason({ spotCount, forecastSpots }: Area): RecommendationList[
 }
 
 /** Prefers the dates after `date` to those before it. */
-function findNextRideableDate({ forecastSpots }: Area, date: string, now: Date): string | null {
-  const windows = forecastSpots
-    .flatMap(({ outlook }) => outlook.safeWindows)
-    .filter((window) => window.date !== date && window.tideFit !== 0 && !hasEnded(window, now));
-  const rideableDates = uniq(windows.map((window) => window.date)).sort();
-  return rideableDates.find((rideableDate) => rideableDate > date) ?? rideableDates[0] ?? null;
+function findNextRideableDate(area: Area, date: string, now: Date): string | null {
+  const dates = uniq(
+    area.forecastSpots.flatMap(({ outlook }) => Object.keys(outlook.safeWindowsByDate)),
+  ).sort();
+  const otherDates = [
+    ...dates.filter((each) => each > date),
+    ...dates.filter((each) => each < date),
+  ];
+  const isRideableDate = (otherDate: string): boolean =>
+    listCandidates(area, otherDate, now).some(({ tideFit }) => tideFit !== 0);
+  return otherDates.find(isRideableDate) ?? null;
 }
 
 export async function listRecommendations(
