@@ -31,6 +31,7 @@ module.exports = defineConfig([
     'ios/',
     'test-results/',
     '**/expo-env.d.ts',
+    'src/services/api/api-schema.ts',
   ]),
   expoConfig,
   {

@@ -89,10 +89,12 @@ test('home with one followed spot in a gale', async ({
   await captureScreen('home-unsafe', { isFullLength: true });
 });
 
-test('offline change of sport', async ({ page, context, device, t, captureScreen }) => {
+test('offline change of sport', async ({ page, context, server, device, t, captureScreen }) => {
   await device.followSpots('torbole', 'walchensee', 'st-peter-ording');
+  const { id } = await server.getSpot('walchensee');
+  const forecastResponse = page.waitForResponse(`**/spots/${id}/forecast?*`);
   await device.openApp();
-  await page.waitForLoadState('networkidle');
+  await (await forecastResponse).finished();
   await context.setOffline(true);
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
   await page.getByRole('radio', { name: t('common.sports.kitesurf') }).click();

@@ -7,27 +7,31 @@ import { setDeviceOnline } from '../../../test/render-app';
 
 const TORBOLE_CARD_NAME = /^Torbole\. /;
 
-describe('after an offline change of sport', () => {
-  beforeEach(async () => {
-    const { state, openSpot } = await installForecastApp();
-    state.follows.set(STUB_SPOTS.torbole.id, null);
-    await openSpot();
-    await findChart();
-    await pressButton('Back');
-    await screen.findByRole('button', { name: TORBOLE_CARD_NAME });
-    setDeviceOnline(false);
-    await pressTab('Settings');
-    await pressRadio('Kitesurf');
-    await pressTab('My spots');
-  });
+async function changeSportOffline() {
+  const { state, openSpot } = await installForecastApp();
+  state.follows.set(STUB_SPOTS.torbole.id, null);
+  await openSpot();
+  await findChart();
+  await pressButton('Back');
+  await screen.findByRole('button', { name: TORBOLE_CARD_NAME });
+  setDeviceOnline(false);
+  await pressTab('Settings');
+  await pressRadio('Kitesurf');
+  await pressTab('My spots');
+}
 
+describe('after an offline change of sport', () => {
   it('shows the cached wind on Home without grades', async () => {
+    await changeSportOffline();
+
     expect(await screen.findByRole('button', { name: TORBOLE_CARD_NAME })).toHaveAccessibleName(
       /Today: Not graded, 18 kt/,
     );
   });
 
   it('shows the cached wind on the Forecast tab without windows', async () => {
+    await changeSportOffline();
+
     await pressButton(TORBOLE_CARD_NAME);
 
     expect(
@@ -36,6 +40,8 @@ describe('after an offline change of sport', () => {
   });
 
   it('shows grades again after reconnecting', async () => {
+    await changeSportOffline();
+
     setDeviceOnline(true);
 
     expect(await screen.findByText('Best today')).toBeOnTheScreen();

@@ -85,7 +85,7 @@ function TideNotes({ tide: { station, usableRange } }: { tide: ForecastTide }): 
   const range = usableRange && describeTideRange(usableRange, t, formatDecimal);
   const sentences = [
     range &&
-      t(usableRange?.isEstimate ? 'forecast.tide.estimatedRange' : 'forecast.tide.reportedRange', {
+      t(usableRange.isEstimate ? 'forecast.tide.estimatedRange' : 'forecast.tide.reportedRange', {
         range,
       }),
     t('forecast.tide.station', { name: station.name, datum: station.chartDatum }),

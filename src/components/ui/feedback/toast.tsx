@@ -54,7 +54,10 @@ function Toast({ tone, message }: ToastContent): ReactNode {
 
   return (
     <View
-      style={[styles.overlay, { top: Math.max(insets.top, SPACING.xl) + SIZES.field + SPACING.md }]}
+      style={[
+        styles.overlay,
+        { top: Math.max(insets.top, SPACING.xl) + SIZES.field + SPACING.section },
+      ]}
     >
       <Column>
         <SlideIn initialOffsetY={-SPACING.section}>
