@@ -40,7 +40,7 @@ export const GERMAN_PHRASES: SummaryPhrases = {
     too_short: 'Der Wind frischt nur kurz auf, für eine Session reicht es nicht.',
     after_dark: 'Genug Wind gibt es nur bei Dunkelheit.',
     windows_ended: 'Für den Rest des Tages ist keine Session mehr in Sicht.',
-    no_data: 'Für diesen Tag gibt es noch keine Vorhersage.',
+    no_data: 'Für diesen Tag gibt es noch keine Prognose.',
   },
   describeSession({ grade, period, wind, isSteady, otherPeriod }) {
     const otherWindow = otherPeriod ? `, ein weiteres Fenster gibt es ${otherPeriod}` : '';
