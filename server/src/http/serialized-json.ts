@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import type { Request, Response } from 'express';
 
@@ -7,18 +7,15 @@ import type { Request, Response } from 'express';
 export class SerializedJson<Body> {
   /** Ties the bytes to the route's response type; it has no run-time value. */
   declare readonly bodyType: Body;
-  readonly bytes: Buffer;
+  /** The only stored encoding: nearly every client accepts it, and caches hold far more entries. */
   readonly gzipBytes: Buffer;
   readonly etag: string;
-  /** The size of both encodings, for the limit of a cache. */
-  readonly byteCount: number;
 
   constructor(body: Body) {
-    this.bytes = Buffer.from(JSON.stringify(body));
+    const bytes = Buffer.from(JSON.stringify(body));
     // The copy releases the rest of zlib's 16 KiB output buffer.
-    this.gzipBytes = Buffer.from(gzipSync(this.bytes));
-    this.byteCount = this.bytes.length + this.gzipBytes.length;
-    this.etag = `W/"${createHash('sha1').update(this.bytes).digest('base64url')}"`;
+    this.gzipBytes = Buffer.from(gzipSync(bytes));
+    this.etag = `W/"${createHash('sha1').update(bytes).digest('base64url')}"`;
   }
 }
 
@@ -26,9 +23,9 @@ export class SerializedJson<Body> {
 export function sendSerializedJson(
   request: Request,
   response: Response,
-  { bytes, gzipBytes, etag }: SerializedJson<unknown>,
+  { gzipBytes, etag }: SerializedJson<unknown>,
 ): void {
   response.type('json').vary('Accept-Encoding').set({ ETag: etag, 'Cache-Control': 'no-cache' });
   if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(gzipBytes);
-  else response.send(bytes);
+  else response.send(gunzipSync(gzipBytes));
 }

@@ -47,7 +47,7 @@ export function createForecastCache(queryable: Queryable): ForecastCache {
     loadRevision: (spotId) => revisionLoader.load(spotId),
     responses: new LRUCache({
       maxSize: MAX_SIZE_BYTES,
-      sizeCalculation: ({ byteCount }) => byteCount,
+      sizeCalculation: ({ gzipBytes }) => gzipBytes.length,
     }),
   };
 }

@@ -111,6 +111,16 @@ describe('content', () => {
 
     expect(Number(response.headers['content-length'])).toBeLessThan(10_000);
   });
+
+  it('is sent uncompressed to a client that does not accept gzip', async () => {
+    const spot = await createSpotWithWind(() => ({ windKt: 10 }));
+    const expectedBody = await fetchForecast(server, spot);
+
+    const response = await requestForecast(spot).set('Accept-Encoding', 'identity');
+
+    expect(response.headers['content-encoding']).toBeUndefined();
+    expect(response.body).toEqual(expectedBody);
+  });
 });
 
 describe('errors', () => {

@@ -18,7 +18,7 @@ export function createSearchCache(): SearchCache {
   return new LRUCache({
     max: MAX_ENTRY_COUNT,
     maxSize: MAX_SIZE_BYTES,
-    sizeCalculation: ({ byteCount }) => byteCount,
+    sizeCalculation: ({ gzipBytes }) => gzipBytes.length,
   });
 }
 
