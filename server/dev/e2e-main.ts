@@ -15,7 +15,7 @@
 import express, { type Express } from 'express';
 
 import { createApp } from '../src/app.ts';
-import { createDependencies, type Dependencies } from '../src/dependencies.ts';
+import { createDependencies } from '../src/dependencies.ts';
 import { refreshDueSpots } from '../src/features/forecasts/refresh.ts';
 import { prepareDatabase } from '../src/prepare-database.ts';
 import { registerShutdownHandler, runEntryPoint } from '../src/process.ts';
@@ -59,7 +59,7 @@ runEntryPoint(async () => {
   /** A new app has empty caches and rate limits, and shares the connections. */
   function createControlledApp(): Express {
     const connections = { database, eventBus, backgroundTasks };
-    const appDependencies: Dependencies = createDependencies({ ...external, weather }, connections);
+    const appDependencies = createDependencies({ ...external, weather }, connections);
     return express()
       .use('/dev', createControlRouter(appDependencies, clock, fixedWeathers))
       .use('/dev', createSignInCodeRouter(mail))
