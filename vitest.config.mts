@@ -8,5 +8,6 @@ export default defineConfig({
     include: ['{src,dev,test,scripts}/**/*.test.ts'],
     setupFiles: ['test/setup/vitest-setup.ts'],
     restoreMocks: true,
+    maxWorkers: '100%',
   },
 });

@@ -7,6 +7,9 @@ import { sessionStore } from '@/services/account/session-store';
 import { device, resetDevice } from '../fake-device';
 import { resetMemoryStorage } from '../memory-async-storage';
 
+// React captures a stack trace per element, so Jest's limit of 100 frames slows every render.
+Error.stackTraceLimit = 10;
+
 const nodeFetch = globalThis.fetch;
 
 function fetchWhenOnline(...parameters: Parameters<typeof fetch>) {

@@ -15,7 +15,7 @@ import { startLocalSmtpServer } from '../local-smtp-server.ts';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 
-/** A test compiles and starts the whole server up to twice. */
+/** A test starts the whole server up to twice. */
 export const PROCESS_TEST_OPTIONS = { timeout: 90_000 };
 
 export function waitUntil(getValue) {
@@ -38,13 +38,13 @@ export function sendSteadyWind(response, { url }) {
 }
 
 /**
- * Runs the production entry in a child process that ends with the current test, with loopback SMTP
+ * Runs the compiled server in a child process that ends with the current test, with loopback SMTP
  * and weather servers. The weather server stalls by default, which saves the work of a refresh.
  */
 export async function spawnServerProcess(variables, handleWeatherRequest = stallResponse) {
   const weatherServer = await startLocalHttpServer(handleWeatherRequest);
   const smtpServer = await startLocalSmtpServer();
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, ['dist/main.js'], {
     cwd: SERVER_DIRECTORY,
     env: {
       HOST: '127.0.0.1',
