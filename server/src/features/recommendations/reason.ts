@@ -1,5 +1,5 @@
 import { findUsableTideSpans, type TideRange } from '../../domain/tide/usable-range.ts';
-import type { SessionWindow } from '../forecasts/schemas.ts';
+import type { StoredWindow } from '../forecasts/window-queries.ts';
 import type { TideStation } from '../tides/stations.ts';
 import type { RecommendationReason } from './schemas.ts';
 
@@ -10,7 +10,7 @@ interface SpotTide {
 
 /** Names the tide at a spot with a usable range, and the character of the wind elsewhere. */
 export function buildReason(
-  { start, end, tideFit, isSteady, shoreAngle }: SessionWindow,
+  { startMs, endMs, tideFit, isSteady, shoreAngle }: StoredWindow,
   { station, usableRange }: SpotTide,
   now: Date,
 ): RecommendationReason {
@@ -18,9 +18,8 @@ export function buildReason(
   if (tideFit === 1) return { type: 'tide_usable' };
   if (tideFit === 0) return { type: 'tide_unusable' };
 
-  const timeRange = { startMs: Date.parse(start), endMs: Date.parse(end) };
-  const usableSpans = findUsableTideSpans(station, timeRange, usableRange)
-    .filter(({ endMs }) => endMs > now.getTime())
-    .map(({ startMs, endMs }) => ({ start: new Date(startMs), end: new Date(endMs) }));
+  const usableSpans = findUsableTideSpans(station, { startMs, endMs }, usableRange)
+    .filter((span) => span.endMs > now.getTime())
+    .map((span) => ({ start: new Date(span.startMs), end: new Date(span.endMs) }));
   return usableSpans.length > 0 ? { type: 'tide_partial', usableSpans } : { type: 'tide_unusable' };
 }

@@ -179,6 +179,17 @@ describe('tide', () => {
     expect(await fetchSlugs()).toEqual(['lighter', 'cuxhaven-sahlenburg']);
   });
 
+  it("prefers a spot's later window once the usable tide of the running one has passed", async () => {
+    const getValues = ({ hour }) => ({ windKt: hour >= 8 && hour !== 16 ? 22 : 5 });
+    await createTidalSpot('cuxhaven-sahlenburg', { minM: 2.8, maxM: null }, getValues);
+
+    server.clock.setTime('2027-07-15T12:00:00Z');
+
+    expect((await fetchList()).recommendations).toMatchObject([
+      { window: { start: '2027-07-15T15:00:00.000Z' }, reason: { type: 'tide_partial' } },
+    ]);
+  });
+
   it('offers no date on which the tide is never usable', async () => {
     await createTidalSpot('buesum', { minM: 5.5, maxM: null });
 

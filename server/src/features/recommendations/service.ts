@@ -1,4 +1,4 @@
-import { orderBy, round, uniq } from 'es-toolkit';
+import { partition, round, uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,7 +11,12 @@ import { getUsableTideRanges } from '../tides/service.ts';
 import { getTideStation } from '../tides/stations.ts';
 import type { Outlook } from './queries.ts';
 import { buildReason } from './reason.ts';
-import type { Recommendation, RecommendationList, RecommendationQuery } from './schemas.ts';
+import type {
+  Recommendation,
+  RecommendationList,
+  RecommendationQuery,
+  RecommendationReason,
+} from './schemas.ts';
 
 export const MAX_RECOMMENDATION_COUNT = 20;
 
@@ -29,6 +34,10 @@ interface Area {
 
 interface CandidateWindow extends Candidate, ForecastSpot {
   storedWindow: StoredWindow;
+}
+
+interface ExplainedWindow extends CandidateWindow {
+  reason: RecommendationReason;
 }
 
 async function loadArea(
@@ -68,31 +77,48 @@ function listCandidates({ forecastSpots }: Area, date: string, now: Date): Candi
   return candidates;
 }
 
-async function buildRecommendations(
+async function attachReasons(
   queryable: Queryable,
   candidates: CandidateWindow[],
   now: Date,
-): Promise<Recommendation[]> {
+): Promise<ExplainedWindow[]> {
   const tidalSpots = candidates.filter(({ tideFit }) => tideFit !== null).map(({ spot }) => spot);
   const tideRanges = await getUsableTideRanges(queryable, tidalSpots);
-
-  const recommendations = candidates.map(({ spot, storedWindow, distanceKm, outlook }) => {
-    const window = convertToSessionWindow(storedWindow);
+  return candidates.map((candidate) => {
+    const { spot, storedWindow } = candidate;
     const tide = { station: getTideStation(spot.slug), usableRange: tideRanges.get(spot.id) };
-    const reason = buildReason(window, tide, now);
-    return {
-      spot,
-      window,
-      // The stored tide fit still includes a usable span that has passed.
-      rankScore: reason.type === 'tide_unusable' ? 0 : round(computeRankScore(window), 1),
-      distanceKm,
-      reason,
-      isEstimate: spot.status === 'catalogue' || spot.status === 'estimating',
-      warningTypes: outlook.days.find(({ date }) => date === window.date)?.warningTypes ?? [],
-      updatedAt: outlook.updatedAt,
-    };
+    return { ...candidate, reason: buildReason(storedWindow, tide, now) };
   });
-  return orderBy(recommendations, ['rankScore'], ['desc']);
+}
+
+/** Sets the tide fit of a running window to 0 once all of its usable spans have ended. */
+async function expireTideFits(
+  queryable: Queryable,
+  candidates: CandidateWindow[],
+  now: Date,
+): Promise<CandidateWindow[]> {
+  const [runningTidalWindows, otherWindows] = partition(
+    candidates,
+    ({ tideFit, storedWindow }) => tideFit !== null && storedWindow.startMs < now.getTime(),
+  );
+  const updatedWindows = (await attachReasons(queryable, runningTidalWindows, now)).map((window) =>
+    window.reason.type === 'tide_unusable' ? { ...window, tideFit: 0 } : window,
+  );
+  return [...updatedWindows, ...otherWindows];
+}
+
+function buildRecommendation(candidate: ExplainedWindow): Recommendation {
+  const { spot, storedWindow, distanceKm, reason, outlook } = candidate;
+  return {
+    spot,
+    window: convertToSessionWindow(storedWindow),
+    rankScore: round(computeRankScore(candidate), 1),
+    distanceKm,
+    reason,
+    isEstimate: spot.status === 'catalogue' || spot.status === 'estimating',
+    warningTypes: outlook.days.find(({ date }) => date === storedWindow.date)?.warningTypes ?? [],
+    updatedAt: outlook.updatedAt,
+  };
 }
 
 function getEmptyReason({ spotCount, forecastSpots }: Area): RecommendationList['emptyReason'] {
@@ -121,9 +147,10 @@ export async function listRecommendations(
   const { database, clock, weather } = dependencies;
   const now = clock.getTime();
   const area = await loadArea(dependencies, query, now);
-  const candidates = rankCandidates(listCandidates(area, query.date, now));
-  const bestCandidates = candidates.slice(0, MAX_RECOMMENDATION_COUNT);
-  const recommendations = await buildRecommendations(database, bestCandidates, now);
+  const candidates = await expireTideFits(database, listCandidates(area, query.date, now), now);
+  const bestCandidates = rankCandidates(candidates).slice(0, MAX_RECOMMENDATION_COUNT);
+  const explainedWindows = await attachReasons(database, bestCandidates, now);
+  const recommendations = explainedWindows.map(buildRecommendation);
   const isRideable = recommendations.some(({ reason }) => reason.type !== 'tide_unusable');
   return {
     recommendations,
