@@ -32,7 +32,7 @@ async function selectRawRows(database: Database, table: TableDescription): Promi
   return rows as unknown[][];
 }
 
-/** Reads every table into memory. */
+/** Reads one table at a time, so that parallel test workers stay below `max_connections`. */
 export async function createDatabaseSnapshot(database: Database): Promise<TableSnapshot[]> {
   const tables = await selectRows<TableDescription>(
     database,
@@ -42,13 +42,12 @@ export async function createDatabaseSnapshot(database: Database): Promise<TableS
      GROUP BY table_name`,
   );
   const checksums = await selectChecksums(database, tables);
-  return Promise.all(
-    tables.map(async (table, index) => ({
-      ...table,
-      checksum: checksums[index],
-      rows: await selectRawRows(database, table),
-    })),
-  );
+  const snapshot: TableSnapshot[] = [];
+  for (const [index, table] of tables.entries()) {
+    const rows = await selectRawRows(database, table);
+    snapshot.push({ ...table, checksum: checksums[index], rows });
+  }
+  return snapshot;
 }
 
 /** Rewrites the tables that changed, which is much faster than migrating and seeding again. */
