@@ -22,7 +22,7 @@ export function ForecastFallback({ query }: { query: UseQueryResult<SpotForecast
   const { waterType } = useCurrentSpot();
   const screenProps = {
     ...useSpotHeader(),
-    banner: <QueryBanner query={query} />,
+    banner: <QueryBanner query={query} updatedAt={query.data?.updatedAt} />,
     onRefresh: query.refetch,
   };
   const forecast = query.data;

@@ -55,7 +55,7 @@ export function ForecastScreen(): ReactNode {
     <SceneScreen
       {...headerProps}
       scene={deriveScene({ waterType: spot.waterType, window: day.featuredWindow, day })}
-      banner={<QueryBanner query={query} />}
+      banner={<QueryBanner query={query} updatedAt={forecast.updatedAt} />}
       onRefresh={query.refetch}
       scrollRef={scrollRef}
       onScroll={handleScroll}

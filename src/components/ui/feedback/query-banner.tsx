@@ -21,8 +21,14 @@ export interface QueryStatus extends Pick<
   refetch: () => Promise<unknown>;
 }
 
+interface QueryBannerProps {
+  query: QueryStatus;
+  /** When the server computed the data. Defaults to the time of the last successful fetch. */
+  updatedAt?: string | null;
+}
+
 /** Says why the cached data on screen may be out of date. Renders nothing while it is current. */
-export function QueryBanner({ query }: { query: QueryStatus }): ReactNode {
+export function QueryBanner({ query, updatedAt }: QueryBannerProps): ReactNode {
   const { t } = useTranslation();
   const { formatAge, formatTimeOfDay } = useFormatters();
   const { deviceTimeZone } = useAppLocale();
@@ -31,12 +37,11 @@ export function QueryBanner({ query }: { query: QueryStatus }): ReactNode {
   const { error, isFetching, dataUpdatedAt } = query;
   if (dataUpdatedAt === 0) return null;
 
+  const updateTime = updatedAt ?? dataUpdatedAt;
   const isUpdatedToday =
-    getLocalDate(dataUpdatedAt, deviceTimeZone) === getLocalDate(nowMs, deviceTimeZone);
+    getLocalDate(updateTime, deviceTimeZone) === getLocalDate(nowMs, deviceTimeZone);
   const detail = t('ui.lastUpdated', {
-    time: isUpdatedToday
-      ? formatTimeOfDay(dataUpdatedAt, deviceTimeZone)
-      : formatAge(dataUpdatedAt),
+    time: isUpdatedToday ? formatTimeOfDay(updateTime, deviceTimeZone) : formatAge(updateTime),
   });
   const retryProps = {
     detail,
