@@ -85,11 +85,9 @@ export function DayCell({ date, day, timeZone, isWide, onPress }: DayCellProps):
         )}
       </Text>
       <View style={styles.outlook}>{renderOutlook()}</View>
-      {warningTypes.length > 0 && (
-        <View
-          style={[styles.warning, { backgroundColor: colors.warning, borderColor: colors.card }]}
-        >
-          <Icon icon={TriangleAlert} size={10} color="onWarning" />
+      {warningTypes.length > 0 && !isUnsafe && (
+        <View style={[styles.warning, { backgroundColor: colors.card }]}>
+          <Icon icon={TriangleAlert} size={12} color="warning" />
         </View>
       )}
     </Pressable>
@@ -113,10 +111,5 @@ const styles = StyleSheet.create({
   wind: { fontWeight: '700', lineHeight: 20 },
   outlook: { minHeight: TEXT_STYLES.caption.lineHeight, justifyContent: 'center' },
   grade: { fontWeight: '700', textTransform: 'uppercase' },
-  warning: {
-    ...getCircleStyle(18),
-    position: 'absolute',
-    top: -13,
-    borderWidth: SIZES.outline,
-  },
+  warning: { ...getCircleStyle(18), position: 'absolute', top: -13 },
 });

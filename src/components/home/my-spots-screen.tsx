@@ -15,6 +15,7 @@ import {
   NIGHT_SCENE,
   type SceneSpec,
 } from '@/domain/forecast/scene';
+import { getLocalDate } from '@/domain/time/local-time';
 import { useNowMs } from '@/hooks/app/use-now-ms';
 import { useFollows } from '@/hooks/spots/use-follows';
 
@@ -22,9 +23,14 @@ import { FollowList } from './follow-list';
 import { OutlookCard, type Outlook } from './outlook-card';
 import { PopularSpots } from './popular-spots';
 
-function getOutlookScene(outlook: Outlook): SceneSpec {
+function getOutlookScene(outlook: Outlook, nowMs: number): SceneSpec {
   if (outlook.kind === 'window') {
     return deriveScene({ waterType: outlook.follow.spot.waterType, window: outlook.window });
+  }
+  if (outlook.kind === 'noWindow') {
+    const { spot, days } = outlook.follow;
+    const today = getLocalDate(nowMs, spot.timeZone);
+    return deriveScene({ waterType: spot.waterType, day: days.find(({ date }) => date === today) });
   }
   return outlook.kind === 'expired' ? NIGHT_SCENE : CALM_SCENE;
 }
@@ -46,7 +52,7 @@ export function MySpotsScreen(): ReactNode {
   return (
     <SceneScreen
       title={t('home.title')}
-      scene={getOutlookScene(outlook)}
+      scene={getOutlookScene(outlook, nowMs)}
       banner={<QueryBanner query={query} />}
       onRefresh={() => query.refetch()}
     >

@@ -28,6 +28,17 @@ describe('getHomeOutlook', () => {
     expect(outlook).toEqual({ kind: 'expired' });
   });
 
+  it('selects the first follow with a current forecast in a week without a window', () => {
+    const follows = [{ spotId: 'b', updatedAt: null }, ...followList.follows];
+
+    const outlook = getHomeOutlook(
+      { follows, promotedWindows: [] },
+      Date.parse('2027-07-15T08:00:00Z'),
+    );
+
+    expect(outlook).toMatchObject({ kind: 'noWindow', follow: { spotId: 'a' } });
+  });
+
   it('does not report a week without a window before the first forecast', () => {
     const follows = [{ spotId: 'a', updatedAt: null }];
 

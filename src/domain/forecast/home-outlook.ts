@@ -1,9 +1,10 @@
 import { getEpochMs } from '../time/time';
-import { getForecastStatus } from './forecast-status';
+import { type ForecastStatus, getForecastStatus } from './forecast-status';
 
 /** What the card at the top of Home says. */
 export type HomeOutlook<Follow, Window> =
-  | { kind: 'empty' | 'pending' | 'expired' | 'noWindow' | 'ungraded' }
+  | { kind: 'empty' | 'pending' | 'expired' | 'ungraded' }
+  | { kind: 'noWindow'; follow: Follow }
   | { kind: 'window'; follow: Follow; window: Window };
 
 export function getHomeOutlook<
@@ -17,14 +18,15 @@ export function getHomeOutlook<
   }: { follows: Follow[]; promotedWindows: Window[]; isUngraded: boolean },
   nowMs: number,
 ): HomeOutlook<Follow, Window> {
+  const getStatus = ({ updatedAt }: Follow): ForecastStatus => getForecastStatus(updatedAt, nowMs);
+  const currentFollows = follows.filter((follow) => getStatus(follow) === 'current');
   for (const window of promotedWindows.filter(({ end }) => getEpochMs(end) > nowMs)) {
-    const follow = follows.find(({ spotId }) => spotId === window.spotId);
-    if (follow && getForecastStatus(follow.updatedAt, nowMs) === 'current') {
-      return { kind: 'window', follow, window };
-    }
+    const follow = currentFollows.find(({ spotId }) => spotId === window.spotId);
+    if (follow) return { kind: 'window', follow, window };
   }
-  const statuses = follows.map(({ updatedAt }) => getForecastStatus(updatedAt, nowMs));
-  if (statuses.includes('current')) return { kind: isUngraded ? 'ungraded' : 'noWindow' };
-  if (statuses.includes('expired')) return { kind: 'expired' };
+  const [firstFollow] = currentFollows;
+  if (firstFollow)
+    return isUngraded ? { kind: 'ungraded' } : { kind: 'noWindow', follow: firstFollow };
+  if (follows.some((follow) => getStatus(follow) === 'expired')) return { kind: 'expired' };
   return { kind: follows.length > 0 ? 'pending' : 'empty' };
 }

@@ -3,7 +3,7 @@ import type { occupancy as english } from '../en/occupancy';
 export const occupancy: typeof english = {
   count: '{{count}} auf dem Wasser',
   privacy: 'Wir zeigen nur die Zahl, nie Namen.',
-  emptyTitle: 'Keine Check-ins',
+  emptyTitle: 'Niemand eingecheckt',
   emptyMessage:
     'Du gehst raus? Check ein, damit andere Bescheid wissen. Deinen Namen zeigen wir nie.',
   errorTitle: 'Gerade keine Zahlen',
