@@ -1,13 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Queries twice, because a response can replace the element before `findByRole` resolves. */
+async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
+  await screen.findByRole(role, { name });
+  fireEvent.press(screen.getByRole(role, { name }));
 }
 
-export async function pressRadio(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
-export async function pressTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+export function pressRadio(name: string | RegExp) {
+  return pressControl('radio', name);
+}
+
+export function pressTab(name: string) {
+  return pressControl('tab', name);
 }
