@@ -40,9 +40,10 @@ it('adds the spot from its Forecast tab', async () => {
 it('does not cover the sign-in screen with the sheet when the session has expired', async () => {
   const { state } = await renderApp({ route: '/search', login: 'rider' });
   await pressButton(/^Brenzone/);
-  state.userIdsByToken.clear();
 
   await pressButton('Add spot');
+  // After the press, because a 401 on a request from the launch would close the sheet first.
+  state.userIdsByToken.clear();
 
   await screen.findByText('Sign in again');
   expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
