@@ -64,6 +64,7 @@ CREATE TABLE IF NOT EXISTS session_windows (
   shore_angle VARCHAR(16) NULL,
   sky VARCHAR(16) NULL,
   tide_fit DOUBLE NULL,
+  usable_end_time DATETIME(3) NOT NULL,
   leading_model_id VARCHAR(64) NULL,
   PRIMARY KEY (spot_id, sport, start_time),
   FOREIGN KEY (spot_id) REFERENCES spots (id)

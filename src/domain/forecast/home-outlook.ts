@@ -25,8 +25,8 @@ export function getHomeOutlook<
     if (follow) return { kind: 'window', follow, window };
   }
   const [firstFollow] = currentFollows;
-  if (firstFollow)
-    return isUngraded ? { kind: 'ungraded' } : { kind: 'noWindow', follow: firstFollow };
+  if (firstFollow && isUngraded) return { kind: 'ungraded' };
+  if (firstFollow) return { kind: 'noWindow', follow: firstFollow };
   if (follows.some((follow) => getStatus(follow) === 'expired')) return { kind: 'expired' };
   return { kind: follows.length > 0 ? 'pending' : 'empty' };
 }

@@ -3,7 +3,11 @@ import { isNotNil, round, uniq } from 'es-toolkit';
 import type { Grade, Sport } from '../enums.ts';
 import type { TimeRange } from '../local-time.ts';
 import type { TideHarmonics } from '../tide/prediction.ts';
-import { computeUsableTideShare, type TideRange } from '../tide/usable-range.ts';
+import {
+  computeUsableTideShare,
+  findUsableTideSpans,
+  type TideRange,
+} from '../tide/usable-range.ts';
 import { estimateConfidence } from './confidence.ts';
 import type { ConfidenceLevel, ExclusionReason, SkyType, WarningType } from './enums.ts';
 import { computeForecastHour, type ForecastHour, type SpotModel } from './forecast-hour.ts';
@@ -27,11 +31,16 @@ export interface WeatherDay {
   warnings: Warning[];
 }
 
-export interface DayWindow extends GradedWindow {
+interface WindowTide {
+  /** Share of the window inside the usable tide range: `null` without a range, 0 once it is past. */
+  tideFit: number | null;
+  /** End of the last usable span: `endMs` without a tide range, and `startMs` without a span. */
+  usableEndMs: number;
+}
+
+export interface DayWindow extends GradedWindow, WindowTide {
   sport: Sport;
   date: string;
-  /** Share of the window inside the usable tide range; `null` without a range. */
-  tideFit: number | null;
 }
 
 export interface DayOverview {
@@ -77,12 +86,12 @@ export function computeWeatherDays(
   }));
 }
 
-function computeTideFit(window: TimeRange, { tide, fetchedAtMs }: GradingContext): number | null {
-  if (!tide?.usableRange) return null;
-  // A running window whose usable tide has passed must no longer be promoted or alerted.
-  const remainder = { startMs: Math.max(window.startMs, fetchedAtMs), endMs: window.endMs };
-  if (computeUsableTideShare(tide.station, remainder, tide.usableRange) === 0) return 0;
-  return round(computeUsableTideShare(tide.station, window, tide.usableRange), 2);
+function computeWindowTide(window: TimeRange, { tide, fetchedAtMs }: GradingContext): WindowTide {
+  if (!tide?.usableRange) return { tideFit: null, usableEndMs: window.endMs };
+  const lastSpan = findUsableTideSpans(tide.station, window, tide.usableRange).at(-1);
+  const usableEndMs = lastSpan?.endMs ?? window.startMs;
+  const usableShare = computeUsableTideShare(tide.station, window, tide.usableRange);
+  return { tideFit: usableEndMs > fetchedAtMs ? round(usableShare, 2) : 0, usableEndMs };
 }
 
 function findDayWindows({ date, hours }: WeatherDay, context: GradingContext): DayWindow[] {
@@ -96,7 +105,7 @@ function findDayWindows({ date, hours }: WeatherDay, context: GradingContext): D
     ...window,
     sport,
     date,
-    tideFit: computeTideFit(window, context),
+    ...computeWindowTide(window, context),
   }));
   return [...frozenWindows, ...laterWindows];
 }

@@ -47,8 +47,8 @@ async function selectDueRows<Row>(
          ROW_NUMBER() OVER (
            PARTITION BY spot_id, sport, local_date ORDER BY score DESC, start_time) AS score_rank
        FROM session_windows JOIN model_runs USING (spot_id)
-       WHERE spot_id IN (?) AND (spot_id, local_date) IN (?) AND end_time > ? AND fetched_at >= ?
-         AND is_safe AND (tide_fit IS NULL OR tide_fit > 0))
+       WHERE spot_id IN (?) AND (spot_id, local_date) IN (?) AND usable_end_time > ?
+         AND fetched_at >= ? AND is_safe AND (tide_fit IS NULL OR tide_fit > 0))
      SELECT ${columns}
      FROM windows
      JOIN spots ON spots.id = windows.spot_id

@@ -8,7 +8,7 @@ import {
   TOMORROW,
   WINDS,
 } from '../../../test/alert-factory.ts';
-import { createForecast } from '../../../test/fake-weather.ts';
+import { createDailyWind, createForecast } from '../../../test/fake-weather.ts';
 import { setUpTestServer } from '../../../test/test-server.ts';
 import { executeStatement, selectRows } from '../../db/database.ts';
 import { pruneAlertsJob, storeAlertsJob } from './jobs.ts';
@@ -93,6 +93,27 @@ describe('qualifying windows', () => {
 
     expect(await device.receiveAlerts()).toEqual([]);
   });
+
+  it.each([
+    { time: '2027-07-15T11:40:00Z', expectedCount: 1 },
+    { time: '2027-07-15T11:50:00Z', expectedCount: 0 },
+  ])(
+    'gives $expectedCount alerts at $time when the usable tide ends at 11:50 UTC',
+    async ({ time, expectedCount }) => {
+      const { spot, device } = await createSubscriber(server, {
+        slug: 'cuxhaven-sahlenburg',
+        isTidal: true,
+      });
+      await createForecast(server, spot, (localTime) =>
+        localTime.date === TODAY ? createDailyWind(8, 16, WINDS.epic)(localTime) : WINDS.none,
+      );
+
+      server.clock.setTime(time);
+      await server.runJob(storeAlertsJob);
+
+      expect(await device.receiveAlerts()).toHaveLength(expectedCount);
+    },
+  );
 
   it('gives no alert from a forecast that is more than 48 hours old', async () => {
     const { spot, device } = await createSubscriber(server);

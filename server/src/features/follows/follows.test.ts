@@ -144,17 +144,21 @@ describe('GET /follows', () => {
     expect(promotedWindows[0]).toMatchObject({ spotId: epicSpot.id, date: '2027-07-15' });
   });
 
-  it('does not promote a running window whose usable tide has passed', async () => {
+  it.each([
+    ['before', '2027-07-15T13:00:00Z'],
+    ['after', '2027-07-15T11:00:00Z'],
+  ])('does not promote a window whose usable tide ended %s the refresh', async (_, refreshTime) => {
     const guest = createGuest();
     const spot = await createSpot(server, { slug: 'cuxhaven-sahlenburg', isTidal: true });
     const revision = { field: 'tide', value: '{"minM":2.8,"maxM":null}', editedAt: new Date(0) };
     await insertRow(server, 'spot_detail_revisions', { spotId: spot.id, ...revision });
     await putFollow(guest, spot);
-    server.clock.setTime('2027-07-15T13:00:00Z');
-
+    server.clock.setTime(refreshTime);
     await createForecast(server, spot, ({ date, hour }) => ({
       windKt: date === '2027-07-15' && hour < 16 ? 22 : 5,
     }));
+
+    server.clock.setTime('2027-07-15T13:00:00Z');
 
     expect((await getFollowList(guest)).promotedWindows).toEqual([]);
   });

@@ -45,7 +45,7 @@ export async function listFollows(
   const spotIds = followedSpots.slice(0, followLimit ?? undefined).map(({ id }) => id);
   const [overviews, windows, checkInCounts] = await Promise.all([
     selectForecastOverviews(database, spotIds, sport),
-    selectSessionWindows(database, { spotIds, sport, endsAfter: now }),
+    selectSessionWindows(database, { spotIds, sport, usableAfter: now }),
     selectCheckInCounts(database, spotIds, now),
   ]);
 

@@ -12,6 +12,8 @@ export interface WindowFilter {
   isSafe?: boolean;
   /** Selects the windows that have not ended at this time. */
   endsAfter?: Date;
+  /** Like `endsAfter`, without the windows whose usable tide has ended. */
+  usableAfter?: Date;
   /** Selects the windows that have ended at this time. */
   endedBy?: Date;
 }
@@ -33,33 +35,39 @@ export async function selectStoredWindows(
     'start_time = ?': filter.start,
     'is_safe = ?': filter.isSafe,
     'end_time > ?': filter.endsAfter,
+    'usable_end_time > ?': filter.usableAfter,
     'end_time <= ?': filter.endedBy,
   }).filter(([, value]) => value !== undefined);
 
   const rows = await selectRows<
-    Omit<StoredWindow, 'startMs' | 'endMs'> & { start: Date; end: Date }
+    Omit<StoredWindow, 'startMs' | 'endMs' | 'usableEndMs'> & {
+      start: Date;
+      end: Date;
+      usableEnd: Date;
+    }
   >(
     queryable,
     `SELECT spot_id AS spotId, sport, local_date AS date, start_time AS start, end_time AS end,
        score, grade, is_safe AS isSafe, is_steady AS isSteady, min_wind_kt AS minWindKt,
        max_wind_kt AS maxWindKt, max_gust_kt AS maxGustKt, dir_deg AS dirDeg,
        shore_angle AS shoreAngle, sky, tide_fit AS tideFit, mean_wind_kt AS meanWindKt,
-       leading_model_id AS leadingModelId
+       leading_model_id AS leadingModelId, usable_end_time AS usableEnd
      FROM session_windows
      WHERE ${conditions.map(([condition]) => condition).join(' AND ')}
      ORDER BY start_time, spot_id, sport`,
     conditions.map(([, value]) => value),
   );
   // With a leading spread, V8 gives each object its own hidden class, which slows every read.
-  return rows.map(({ start, end, ...row }) => ({
+  return rows.map(({ start, end, usableEnd, ...row }) => ({
     startMs: start.getTime(),
     endMs: end.getTime(),
+    usableEndMs: usableEnd.getTime(),
     ...row,
   }));
 }
 
 export function convertToSessionWindow(window: StoredWindow): SessionWindow {
-  const { startMs, endMs, meanWindKt, leadingModelId, ...fields } = window;
+  const { startMs, endMs, usableEndMs, meanWindKt, leadingModelId, ...fields } = window;
   return { ...fields, start: new Date(startMs).toISOString(), end: new Date(endMs).toISOString() };
 }
 
@@ -108,6 +116,7 @@ export async function insertSessionWindows(
     window.shoreAngle,
     window.sky,
     window.tideFit,
+    new Date(window.usableEndMs),
     window.meanWindKt,
     window.leadingModelId,
   ]);
@@ -115,7 +124,7 @@ export async function insertSessionWindows(
     queryable,
     `INSERT INTO session_windows (spot_id, sport, local_date, start_time, end_time, score, grade,
        is_safe, is_steady, min_wind_kt, max_wind_kt, max_gust_kt, dir_deg, shore_angle, sky,
-       tide_fit, mean_wind_kt, leading_model_id)
+       tide_fit, usable_end_time, mean_wind_kt, leading_model_id)
      VALUES ? ON DUPLICATE KEY UPDATE spot_id = spot_id`,
     [rows],
   );

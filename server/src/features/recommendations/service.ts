@@ -1,4 +1,4 @@
-import { partition, round, uniq } from 'es-toolkit';
+import { round, uniq } from 'es-toolkit';
 
 import type { Queryable } from '../../db/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -11,12 +11,7 @@ import { getUsableTideRanges } from '../tides/service.ts';
 import { getTideStation } from '../tides/stations.ts';
 import type { Outlook } from './queries.ts';
 import { buildReason } from './reason.ts';
-import type {
-  Recommendation,
-  RecommendationList,
-  RecommendationQuery,
-  RecommendationReason,
-} from './schemas.ts';
+import type { Recommendation, RecommendationList, RecommendationQuery } from './schemas.ts';
 
 export const MAX_RECOMMENDATION_COUNT = 20;
 
@@ -34,10 +29,6 @@ interface Area {
 
 interface CandidateWindow extends Candidate, ForecastSpot {
   storedWindow: StoredWindow;
-}
-
-interface ExplainedWindow extends CandidateWindow {
-  reason: RecommendationReason;
 }
 
 async function loadArea(
@@ -69,56 +60,38 @@ function listCandidates({ forecastSpots }: Area, date: string, now: Date): Candi
   const candidates: CandidateWindow[] = [];
   for (const { spot, distanceKm, outlook } of forecastSpots) {
     for (const storedWindow of outlook.safeWindowsByDate[date] ?? []) {
-      const { spotId, score, tideFit, endMs } = storedWindow;
+      const { spotId, score, endMs, usableEndMs } = storedWindow;
       if (endMs <= now.getTime()) continue;
+      const tideFit = usableEndMs > now.getTime() ? storedWindow.tideFit : 0;
       candidates.push({ spotId, score, tideFit, distanceKm, spot, outlook, storedWindow });
     }
   }
   return candidates;
 }
 
-async function attachReasons(
+async function buildRecommendations(
   queryable: Queryable,
   candidates: CandidateWindow[],
   now: Date,
-): Promise<ExplainedWindow[]> {
+): Promise<Recommendation[]> {
   const tidalSpots = candidates.filter(({ tideFit }) => tideFit !== null).map(({ spot }) => spot);
   const tideRanges = await getUsableTideRanges(queryable, tidalSpots);
+
   return candidates.map((candidate) => {
-    const { spot, storedWindow } = candidate;
+    const { spot, storedWindow, distanceKm, outlook } = candidate;
+    const window = convertToSessionWindow(storedWindow);
     const tide = { station: getTideStation(spot.slug), usableRange: tideRanges.get(spot.id) };
-    return { ...candidate, reason: buildReason(storedWindow, tide, now) };
+    return {
+      spot,
+      window,
+      rankScore: round(computeRankScore(candidate), 1),
+      distanceKm,
+      reason: buildReason(storedWindow, tide, now),
+      isEstimate: spot.status === 'catalogue' || spot.status === 'estimating',
+      warningTypes: outlook.days.find(({ date }) => date === window.date)?.warningTypes ?? [],
+      updatedAt: outlook.updatedAt,
+    };
   });
-}
-
-/** Sets the tide fit of a running window to 0 once all of its usable spans have ended. */
-async function expireTideFits(
-  queryable: Queryable,
-  candidates: CandidateWindow[],
-  now: Date,
-): Promise<CandidateWindow[]> {
-  const [runningTidalWindows, otherWindows] = partition(
-    candidates,
-    ({ tideFit, storedWindow }) => tideFit !== null && storedWindow.startMs < now.getTime(),
-  );
-  const updatedWindows = (await attachReasons(queryable, runningTidalWindows, now)).map((window) =>
-    window.reason.type === 'tide_unusable' ? { ...window, tideFit: 0 } : window,
-  );
-  return [...updatedWindows, ...otherWindows];
-}
-
-function buildRecommendation(candidate: ExplainedWindow): Recommendation {
-  const { spot, storedWindow, distanceKm, reason, outlook } = candidate;
-  return {
-    spot,
-    window: convertToSessionWindow(storedWindow),
-    rankScore: round(computeRankScore(candidate), 1),
-    distanceKm,
-    reason,
-    isEstimate: spot.status === 'catalogue' || spot.status === 'estimating',
-    warningTypes: outlook.days.find(({ date }) => date === storedWindow.date)?.warningTypes ?? [],
-    updatedAt: outlook.updatedAt,
-  };
 }
 
 function getEmptyReason({ spotCount, forecastSpots }: Area): RecommendationList['emptyReason'] {
@@ -147,10 +120,9 @@ export async function listRecommendations(
   const { database, clock, weather } = dependencies;
   const now = clock.getTime();
   const area = await loadArea(dependencies, query, now);
-  const candidates = await expireTideFits(database, listCandidates(area, query.date, now), now);
-  const bestCandidates = rankCandidates(candidates).slice(0, MAX_RECOMMENDATION_COUNT);
-  const explainedWindows = await attachReasons(database, bestCandidates, now);
-  const recommendations = explainedWindows.map(buildRecommendation);
+  const candidates = rankCandidates(listCandidates(area, query.date, now));
+  const bestCandidates = candidates.slice(0, MAX_RECOMMENDATION_COUNT);
+  const recommendations = await buildRecommendations(database, bestCandidates, now);
   const isRideable = recommendations.some(({ reason }) => reason.type !== 'tide_unusable');
   return {
     recommendations,
